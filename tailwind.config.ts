@@ -1,0 +1,35 @@
+import type { Config } from 'tailwindcss';
+import plugin from 'tailwindcss/plugin';
+
+import { PALETTES, type Palette } from './lib/theme/palette';
+
+const variablesOf = (palette: Palette) =>
+  Object.fromEntries(Object.entries(palette).map(([token, color]) => [`--${token}`, color]));
+
+// In pixels, so that large text grows the words and not the gaps, in a browser as on a phone.
+const SPACING_STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 7, 8, 9, 11, 12, 14, 16, 20, 24, 40];
+
+export default {
+  content: ['./app/**/*.tsx', './components/**/*.tsx'],
+  // No class is ever set: the variables follow the system. In 'media' mode NativeWind throws in
+  // the browser's development build.
+  darkMode: 'class',
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset's types are not a module
+  presets: [require('nativewind/preset')],
+  theme: {
+    spacing: Object.fromEntries(SPACING_STEPS.map((step) => [step, `${step * 4}px`])),
+    colors: {
+      transparent: 'transparent',
+      ...Object.fromEntries(Object.keys(PALETTES.light).map((token) => [token, `var(--${token})`])),
+    },
+    extend: { maxWidth: { page: '560px' } },
+  },
+  plugins: [
+    plugin(({ addBase }) =>
+      addBase({
+        ':root': variablesOf(PALETTES.light),
+        '@media (prefers-color-scheme: dark)': { ':root': variablesOf(PALETTES.dark) },
+      }),
+    ),
+  ],
+} satisfies Config;

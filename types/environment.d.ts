@@ -1,0 +1,7 @@
+/// <reference types="expo/types" />
+/// <reference types="nativewind/types" />
+
+declare module '*.wav' {
+  const asset: number;
+  export default asset;
+}

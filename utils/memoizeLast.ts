@@ -1,0 +1,10 @@
+/** Remembers the result for the latest arguments, which are compared by identity. */
+export function memoizeLast<Args extends unknown[], Result>(compute: (...args: Args) => Result) {
+  let last: { args: Args; result: Result } | undefined;
+  return (...args: Args): Result => {
+    if (!last?.args.every((arg, index) => arg === args[index])) {
+      last = { args, result: compute(...args) };
+    }
+    return last.result;
+  };
+}

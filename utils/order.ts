@@ -1,0 +1,7 @@
+/** A sorted copy. ISO instants sort as plain text, far faster than with localeCompare. */
+export function newestFirst<Key extends string, T extends Record<Key, string>>(
+  records: readonly T[],
+  key: Key,
+): T[] {
+  return [...records].sort((a, b) => Number(a[key] < b[key]) - Number(a[key] > b[key]));
+}

@@ -1,0 +1,76 @@
+import type { Range } from '@/types/limits';
+
+/** What a person typed, read as a value or refused with the cause. */
+export type Reading<T> = { value: T; error?: undefined } | { value?: undefined; error: string };
+
+const DIGIT = /\p{Nd}/u;
+
+/** Unicode lays out every script's digits as unbroken runs of ten, from zero. */
+function asciiDigit(digit: string): string {
+  const code = digit.codePointAt(0) ?? 0;
+  let zero = code;
+  while (DIGIT.test(String.fromCodePoint(zero - 1))) zero -= 1;
+  return String((code - zero) % 10);
+}
+
+/** Brings any keyboard's digits, signs and separators to ASCII, and drops invisible marks. */
+export function plainNumerals(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\p{Nd}/gu, asciiDigit)
+    .replace(/[٫。]/g, '.')
+    .replace(/[٬،、]/g, ',')
+    .replace(/[−–—]/g, '-')
+    .trim();
+}
+
+export function readNumber(text: string, { min, max, decimals = 0 }: Range): Reading<number> {
+  let numeral = plainNumerals(text);
+  // A whole-number field has no decimals, so there "1,000" and "1.000" are a thousand.
+  if (decimals === 0) numeral = numeral.replace(/^([1-9]\d{0,2})[,.' ](\d{3})$/, '$1$2');
+  numeral = numeral.replace(',', '.');
+
+  const value = /^[+-]?(\d+\.?\d*|\.\d+)$/.test(numeral) ? Number(numeral) : NaN;
+  const range = `from ${min} to ${max}`;
+  const isPreciseEnough = Number(value.toFixed(decimals)) === value;
+  if (value >= min && value <= max && isPreciseEnough) return { value: value + 0 };
+  return {
+    error:
+      decimals === 0
+        ? `Enter a whole number ${range}.`
+        : `Enter a number ${range}, with at most ${decimals} decimals.`,
+  };
+}
+
+/** Counts code points, so that an emoji is not counted as two. */
+export const characterCount = (text: string) => [...text].length;
+
+export function readText(text: string, { min, max }: Range): Reading<string> {
+  const value = text.trim();
+  const length = characterCount(value);
+  if (length < min) return { error: `Enter ${min} to ${max} characters.` };
+  if (length > max) return { error: `Use at most ${max} characters. This has ${length}.` };
+  return { value };
+}
+
+/** Like readText, for a name that is shown on one line. */
+export const readLine = (text: string, range: Range) => readText(text.replace(/\s+/g, ' '), range);
+
+export type FormReading<T> =
+  | { value: T; errors: Partial<Record<keyof T, undefined>> }
+  | { value?: undefined; errors: Partial<Record<keyof T, string>> };
+
+/** Gathers a form's fields: all their values, or each refused field's message. */
+export function readForm<T extends object>(fields: {
+  [K in keyof T]: Reading<T[K]>;
+}): FormReading<T> {
+  const entries = Object.entries<Reading<unknown>>(fields);
+  const refused = entries.filter(([, field]) => field.error !== undefined);
+  if (refused.length > 0) {
+    const errors = Object.fromEntries(refused.map(([name, field]) => [name, field.error]));
+    return { errors: errors as Partial<Record<keyof T, string>> };
+  }
+  const value = Object.fromEntries(entries.map(([name, field]) => [name, field.value]));
+  return { value: value as T, errors: {} };
+}

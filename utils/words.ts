@@ -1,0 +1,28 @@
+const twoDigits = (value: number) => String(value).padStart(2, '0');
+
+/** m:ss */
+export const clockText = (seconds: number) =>
+  `${Math.floor(seconds / 60)}:${twoDigits(seconds % 60)}`;
+
+/** HH:MM */
+export const timeOfDay = (hour: number, minute: number) =>
+  `${twoDigits(hour)}:${twoDigits(minute)}`;
+
+export const counted = (count: number, one: string, many = `${one}s`) =>
+  `${count} ${count === 1 ? one : many}`;
+
+export const streakText = (days: number) => `${days}-day streak`;
+
+export const capitalised = (word: string) => word.charAt(0).toUpperCase() + word.slice(1);
+
+/** "19 s", "5 min" or "5 min 4 s". */
+export function lengthText(ms: number): string {
+  const minutes = Math.floor(ms / 60_000);
+  const seconds = (ms % 60_000) / 1000;
+  if (minutes === 0) return `${seconds} s`;
+  return seconds === 0 ? `${minutes} min` : `${minutes} min ${seconds} s`;
+}
+
+/** The time of day as the device's language writes it. */
+export const localTimeText = (at: Date | string) =>
+  new Date(at).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
