@@ -1,0 +1,57 @@
+import { LIMITS } from '@/types/limits';
+import type { Pattern } from '@/types/records';
+import { readForm, readLine, readNumber } from '@/utils/typed';
+import { counted, lengthText } from '@/utils/words';
+
+import { cycleMsOf, timelineOf } from './timeline';
+
+export const patternFormOf = (pattern: Pattern) => ({
+  name: pattern.name,
+  inhale: String(pattern.inhale),
+  hold1: String(pattern.hold1),
+  exhale: String(pattern.exhale),
+  hold2: String(pattern.hold2),
+  secondsPerCount: String(pattern.secondsPerCount),
+  endMode: pattern.endMode,
+  endValue: String(pattern.endValue),
+  trackId: pattern.trackId,
+  haptics: pattern.haptics,
+});
+
+export type PatternForm = ReturnType<typeof patternFormOf>;
+
+const rhythmFields = (form: PatternForm) => ({
+  inhale: readNumber(form.inhale, LIMITS.inhale),
+  hold1: readNumber(form.hold1, LIMITS.hold1),
+  exhale: readNumber(form.exhale, LIMITS.exhale),
+  hold2: readNumber(form.hold2, LIMITS.hold2),
+  secondsPerCount: readNumber(form.secondsPerCount, LIMITS.secondsPerCount),
+});
+
+const readEndValue = (form: PatternForm) => readNumber(form.endValue, LIMITS[form.endMode]);
+
+/** As much as the form so far can tell, whether or not the pattern has a name yet. */
+export function previewText(form: PatternForm): string {
+  const rhythm = readForm(rhythmFields(form)).value;
+  if (!rhythm) return 'The cycle length shows here once the counts and pace are valid.';
+  const cycle = `${cycleMsOf(rhythm) / 1000} s cycle`;
+  const endValue = readEndValue(form).value;
+  if (endValue === undefined) return cycle;
+  const { cycles, totalMs } = timelineOf({ ...rhythm, endMode: form.endMode, endValue });
+  return `${cycle} · ${counted(cycles, 'cycle')} in ${lengthText(totalMs)}`;
+}
+
+export const readPatternForm = (form: PatternForm) =>
+  readForm({
+    ...rhythmFields(form),
+    name: readLine(form.name, LIMITS.nameLength),
+    endValue: readEndValue(form),
+    endMode: { value: form.endMode },
+    trackId: { value: form.trackId },
+    haptics: { value: form.haptics },
+  });
+
+export function copyName(name: string): string {
+  const suffix = ' copy';
+  return [...name].slice(0, LIMITS.nameLength.max - suffix.length).join('') + suffix;
+}

@@ -1,0 +1,55 @@
+import { PHASES, type Pattern, type Phase, type Rhythm, type TrackId } from '@/types/records';
+import { counted, lengthText } from '@/utils/words';
+
+import { timelineOf } from './timeline';
+
+export const PHASE_LABELS: Record<Phase, string> = {
+  inhale: 'Inhale',
+  hold1: 'Hold',
+  exhale: 'Exhale',
+  hold2: 'Pause',
+};
+
+export const TRACK_NAMES: Record<TrackId, string> = {
+  'still-water': 'Still water',
+  dusk: 'Dusk',
+  'high-air': 'High air',
+};
+export const FREE_TRACK: TrackId = 'still-water';
+
+/** Older than any edit, so that a built-in value never wins a merge. */
+export const NEVER_EDITED = new Date(0).toISOString();
+
+export const CLASSIC: Pattern = {
+  id: 'classic',
+  name: 'Classic',
+  isBuiltIn: true,
+  inhale: 4,
+  hold1: 4,
+  exhale: 4,
+  hold2: 4,
+  secondsPerCount: 1,
+  endMode: 'minutes',
+  endValue: 5,
+  trackId: FREE_TRACK,
+  haptics: true,
+  createdAt: NEVER_EDITED,
+  updatedAt: NEVER_EDITED,
+};
+
+/** "4-7-8-0" */
+export const countsText = (rhythm: Rhythm) => PHASES.map((phase) => rhythm[phase]).join('-');
+
+/** The length as chosen: "5 min", or for cycles about the time they take. */
+export function patternLengthText(pattern: Pattern): string {
+  if (pattern.endMode === 'minutes') return `${pattern.endValue} min`;
+  const { totalMs } = timelineOf(pattern);
+  const unitMs = totalMs < 10 * 60_000 ? 1000 : 60_000;
+  return lengthText(Math.round(totalMs / unitMs) * unitMs);
+}
+
+export function paceAndLengthText(pattern: Pattern): string {
+  const length =
+    pattern.endMode === 'cycles' ? counted(pattern.endValue, 'cycle') : patternLengthText(pattern);
+  return `${pattern.secondsPerCount} s per count · ${length}`;
+}

@@ -1,0 +1,36 @@
+import { timelineOf } from '@/lib/breathing/timeline';
+import type { Day, Pattern, Session } from '@/types/records';
+
+export const SHORTEST_RECORDED_SEC = 30;
+
+export interface SessionStart {
+  id: string;
+  pattern: Pattern;
+  startedAtMs: number;
+  day: Day;
+}
+
+/** The record of a session after `practisedMs`. Paused time is no part of it. */
+export function sessionRecord(start: SessionStart, practisedMs: number): Session {
+  const { inhale, hold1, exhale, hold2, secondsPerCount } = start.pattern;
+  const { cycleMs, totalMs } = timelineOf(start.pattern);
+  const durationSec = Math.floor(practisedMs / 1000);
+  const endedAt = new Date(start.startedAtMs + durationSec * 1000).toISOString();
+  return {
+    id: start.id,
+    patternId: start.pattern.id,
+    patternSnapshot: { inhale, hold1, exhale, hold2, secondsPerCount },
+    day: start.day,
+    startedAt: new Date(start.startedAtMs).toISOString(),
+    endedAt,
+    durationSec,
+    cycles: Math.floor(practisedMs / cycleMs),
+    completed: practisedMs >= totalMs,
+    calmRating: null,
+    healthSynced: false,
+    healthSampleId: null,
+    updatedAt: endedAt,
+  };
+}
+
+export const isLongEnough = (session: Session) => session.durationSec >= SHORTEST_RECORDED_SEC;
