@@ -1,0 +1,52 @@
+import { isTombstone, type Row } from '@/types/records';
+
+const TOMBSTONE_LIFE_MS = 30 * 86_400_000;
+
+/** Fields that describe this device and never sync, with their values for a record new to it. */
+const DEVICE_FIELDS = {
+  healthSynced: false,
+  healthSampleId: null,
+  osNotificationId: null,
+  awaitingPermission: false,
+  reportedToNetwork: false,
+};
+
+const fieldsOf = (row: object, onDevice: boolean) =>
+  Object.fromEntries(Object.entries(row).filter(([name]) => name in DEVICE_FIELDS === onDevice));
+
+export const sharedPart = (row: Row): Row => ({
+  id: row.id,
+  updatedAt: row.updatedAt,
+  ...fieldsOf(row, false),
+});
+
+/** Has every device field; the table's schema then drops those that its records lack. */
+export const withDeviceFields = (incoming: Row, local: Row | undefined): Row => ({
+  ...incoming,
+  ...DEVICE_FIELDS,
+  ...fieldsOf(local ?? {}, true),
+});
+
+function canonical(value: unknown): unknown {
+  if (typeof value !== 'object' || value === null) return value;
+  return Object.entries(value)
+    .sort(([a], [b]) => (a < b ? -1 : 1))
+    .map(([name, field]) => [name, canonical(field)]);
+}
+
+/**
+ * Whether `a` replaces `b`. The later edit wins; on a tie a deletion wins, and then the greater
+ * content, so that every device picks the same one.
+ */
+export function supersedes(a: Row, b: Row): boolean {
+  if (a.updatedAt !== b.updatedAt) return a.updatedAt > b.updatedAt;
+  if (isTombstone(a) !== isTombstone(b)) return isTombstone(a);
+  return JSON.stringify(canonical(sharedPart(a))) > JSON.stringify(canonical(sharedPart(b)));
+}
+
+/** Always later than the version it replaces, even if the clock has been set back. */
+export const editStamp = (previous: Row | undefined, nowMs: number) =>
+  new Date(Math.max(nowMs, previous ? Date.parse(previous.updatedAt) + 1 : 0)).toISOString();
+
+export const isExpired = (row: Row, nowMs: number) =>
+  isTombstone(row) && nowMs - Date.parse(row.updatedAt) > TOMBSTONE_LIFE_MS;
