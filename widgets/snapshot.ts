@@ -1,0 +1,56 @@
+import * as v from 'valibot';
+
+import { patternLengthText } from '@/lib/breathing/patterns';
+import { daysFrom, shiftDay } from '@/lib/practice/days';
+import { streakOn, type SecondsByDay } from '@/lib/practice/streak';
+import { createCache } from '@/lib/storage/cache';
+import { SNAPSHOT_KEY } from '@/lib/storage/format';
+import { day, numberIn, tally, type Schema } from '@/lib/storage/schemas';
+import { LIMITS } from '@/types/limits';
+import type { Day, Pattern, Streak } from '@/types/records';
+
+/** Two dates on Earth differ by at most two days, so travel moves "today" no further. */
+const TRAVEL_DAYS = 2;
+const DAYS_BEFORE = 6 + TRAVEL_DAYS;
+
+/** All that the widget knows. Its size does not grow with the history. */
+export interface Snapshot {
+  /** The streak on the eve of `days`; streakOn carries it forward through them. */
+  streak: Streak;
+  days: SecondsByDay;
+  goalMinutes: number;
+  hasSessions: boolean;
+  pattern: { name: string; length: string };
+}
+
+export function snapshotOf(
+  today: Day,
+  history: SecondsByDay,
+  goalMinutes: number,
+  pattern: Pattern,
+): Snapshot {
+  const first = shiftDay(today, -DAYS_BEFORE);
+  const recent = daysFrom(first, DAYS_BEFORE + 1 + TRAVEL_DAYS).filter((each) => history[each]);
+  return {
+    streak: streakOn(shiftDay(first, -1), history, goalMinutes),
+    days: Object.fromEntries(recent.map((each) => [each, history[each]!])),
+    goalMinutes,
+    hasSessions: Object.keys(history).length > 0,
+    pattern: { name: pattern.name, length: patternLengthText(pattern) },
+  };
+}
+
+const snapshotSchema: Schema<Snapshot> = v.object({
+  streak: v.object({ current: tally, longest: tally, lastDay: v.nullable(day) }),
+  days: v.record(day, tally),
+  goalMinutes: numberIn(LIMITS.dailyMinutes),
+  hasSessions: v.boolean(),
+  pattern: v.object({ name: v.string(), length: v.string() }),
+});
+
+const cache = createCache(SNAPSHOT_KEY, snapshotSchema);
+
+/** Null if it is missing, damaged or cannot be read. */
+export const readSnapshot = async () => (await cache.read().catch(() => []))[0] ?? null;
+
+export const storeSnapshot = (snapshot: Snapshot | null) => cache.write(snapshot ? [snapshot] : []);

@@ -1,0 +1,126 @@
+import { dayOf, weekdayName, weekdayOf } from '@/lib/practice/days';
+import { progressOn, type DayMark, type Progress } from '@/lib/practice/progress';
+import { counted, streakText } from '@/utils/words';
+
+import type { Snapshot } from './snapshot';
+
+/** A snapshot, or why there is none. */
+export type WidgetSource = Snapshot | 'unopened' | 'unavailable';
+
+export type WidgetState =
+  | Exclude<WidgetSource, Snapshot>
+  | 'noSessions'
+  | 'streakToKeep'
+  | 'freshStart'
+  | 'partWay'
+  | 'goalMet'
+  | 'pastGoal';
+
+/** Everything that any size on either platform shows. The layouts only arrange it. */
+export interface WidgetView {
+  state: WidgetState;
+  /** The day shown: "Tuesday". */
+  day: string;
+  /** The day with a word or two, for the small size: "Tue · Goal met". */
+  dayAndNote: string;
+  note: string;
+  ring: number;
+  /** Inside the ring: "3" over "of 5 min", or over "of 5" where that is too wide. */
+  minutes: string;
+  goal: string;
+  shortGoal: string;
+  /** "3 of 5 min" */
+  progress: string;
+  /** "3-day streak", or what to do when there is no snapshot. */
+  caption: string;
+  week: { letter: string; mark: DayMark }[];
+  start: { title: string; pattern: string; spoken: string };
+  /** The whole of it, for screen readers. */
+  sentence: string;
+}
+
+function stateOf({ minutes, goalMinutes, mark, streak }: Progress, hasSessions: boolean) {
+  if (mark === 'met') return minutes > goalMinutes ? 'pastGoal' : 'goalMet';
+  if (mark === 'some') return 'partWay';
+  if (streak.current > 0) return 'streakToKeep';
+  return hasSessions ? 'freshStart' : 'noSessions';
+}
+
+/** Long and short. None of them mentions what was missed. */
+function notesFor(state: ReturnType<typeof stateOf>, { minutes, goalMinutes }: Progress) {
+  const gap = Math.abs(goalMinutes - minutes);
+  const notes = {
+    noSessions: ['Try a first session', 'Welcome'],
+    streakToKeep: ['Ready when you are', 'Ready?'],
+    freshStart: ['A fresh start', 'New day'],
+    partWay: [`${gap} min to go`, `${gap} to go`],
+    goalMet: ['Goal met. Well done', 'Goal met'],
+    pastGoal: [`Goal met, +${gap} min`, 'Goal met'],
+  } as const;
+  return notes[state];
+}
+
+/** It shows no numbers: a zero here could be false. */
+function viewWithoutData(state: Exclude<WidgetSource, Snapshot>): WidgetView {
+  const [day, note, caption] =
+    state === 'unopened'
+      ? ['Welcome', 'A quiet minute awaits', 'Tap to begin']
+      : ['Today', 'Needs a refresh', 'Tap to update'];
+  return {
+    state,
+    day,
+    dayAndNote: day,
+    note,
+    ring: 0,
+    minutes: '–',
+    goal: 'min',
+    shortGoal: 'min',
+    progress: 'Breathe',
+    caption,
+    week: Array.from({ length: 7 }, () => ({ letter: '', mark: 'none' })),
+    start: { title: 'Start', pattern: 'Box breathing', spoken: 'Start a session' },
+    sentence: `${day}. ${note}. ${caption}.`,
+  };
+}
+
+/**
+ * What the widget shows at `now`. An `undated` view names no day, for content that must stay true
+ * however long it is shown.
+ */
+export function widgetViewAt(source: WidgetSource, now: Date, undated = false): WidgetView {
+  if (typeof source === 'string') return viewWithoutData(source);
+
+  const { days, goalMinutes, streak, hasSessions, pattern } = source;
+  const progress = progressOn(dayOf(now), days, goalMinutes, streak);
+  const { today, minutes, ring, week } = progress;
+  const state = stateOf(progress, hasSessions);
+  const [note, shortNote] = notesFor(state, progress);
+  const day = undated ? 'Today' : weekdayName(weekdayOf(today));
+  const goalDays = week.filter(({ mark }) => mark === 'met').length;
+
+  return {
+    state,
+    day,
+    dayAndNote: `${undated ? day : day.slice(0, 3)} · ${shortNote}`,
+    note,
+    ring,
+    minutes: String(minutes),
+    goal: goalMinutes < 100 ? `of ${goalMinutes} min` : `of ${goalMinutes}`,
+    shortGoal: `of ${goalMinutes}`,
+    progress: `${minutes} of ${goalMinutes} min`,
+    caption: streakText(progress.streak.current),
+    week: week.map((each) => ({
+      letter: undated ? '' : weekdayName(weekdayOf(each.day)).charAt(0),
+      mark: each.mark,
+    })),
+    start: {
+      title: `Start · ${pattern.length}`,
+      pattern: pattern.name,
+      spoken: `Start ${pattern.name}, ${pattern.length}`,
+    },
+    sentence:
+      `${day}: ${minutes} of ${counted(goalMinutes, 'minute')} practised. ${note}. ` +
+      `Your streak is ${counted(progress.streak.current, 'day')}, ` +
+      `and you met your goal on ${goalDays} of the last 7.`,
+  };
+}
