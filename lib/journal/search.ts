@@ -1,0 +1,47 @@
+import type { JournalEntry, Mood } from '@/types/records';
+
+/** Latin, Greek and Cyrillic accents, and Hebrew and Arabic vowel marks. Other marks are letters. */
+const ACCENTS = /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u0652\ufe0f]/g;
+
+/** Letters and quotes that Unicode does not decompose to what people type for them. */
+const PLAIN_FORMS: Record<string, string> = {
+  ß: 'ss',
+  ς: 'σ',
+  ı: 'i',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  æ: 'ae',
+  œ: 'oe',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+};
+const HAS_PLAIN_FORM = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g');
+
+const fold = (text: string) =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(ACCENTS, '')
+    .replace(HAS_PLAIN_FORM, (character) => PLAIN_FORMS[character]!)
+    .normalize('NFC');
+
+const foldedTexts = new WeakMap<JournalEntry, string>();
+
+function foldedTextOf(entry: JournalEntry): string {
+  const folded = foldedTexts.get(entry) ?? fold(entry.text);
+  foldedTexts.set(entry, folded);
+  return folded;
+}
+
+/** The entries that hold every word of the query, whatever its case and accents. */
+export function searchJournal(entries: readonly JournalEntry[], query: string, mood: Mood | null) {
+  const words = fold(query).split(/\s+/).filter(Boolean);
+  return entries.filter(
+    (entry) =>
+      (mood === null || entry.mood === mood) &&
+      words.every((word) => foldedTextOf(entry).includes(word)),
+  );
+}

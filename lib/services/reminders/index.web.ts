@@ -1,0 +1,3 @@
+import { createLocalScheduler } from './local';
+
+export const reminderScheduler = createLocalScheduler();

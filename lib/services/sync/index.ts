@@ -1,0 +1,3 @@
+import { createLocalSyncBackend } from './local';
+
+export const syncBackend = createLocalSyncBackend();
