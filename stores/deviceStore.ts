@@ -1,0 +1,48 @@
+import { AppState, Platform, type AppStateStatus } from 'react-native';
+import { create } from 'zustand';
+
+import { dayOf, shiftDay, startOf } from '@/lib/practice/days';
+import { watchConnection } from '@/lib/services/connectivity';
+
+const CALENDAR_CHECK_MS = 60_000;
+
+function calendarNow() {
+  const today = dayOf(Date.now());
+  // The day's end moves with the time zone, so watching it notices travel too.
+  return { today, dayEndsAtMs: startOf(shiftDay(today, 1)).getTime() };
+}
+
+const isInFront = (state: AppStateStatus) => state !== 'background' && state !== 'inactive';
+
+export const useDevice = create(() => ({
+  ...calendarNow(),
+  inFront: isInFront(AppState.currentState),
+  online: true,
+}));
+
+let calendarTimer: ReturnType<typeof setTimeout> | undefined;
+
+function followCalendar() {
+  const now = calendarNow();
+  const known = useDevice.getState();
+  if (now.today !== known.today || now.dayEndsAtMs !== known.dayEndsAtMs) useDevice.setState(now);
+  clearTimeout(calendarTimer);
+  const delayMs = Math.min(now.dayEndsAtMs - Date.now(), CALENDAR_CHECK_MS);
+  calendarTimer = setTimeout(followCalendar, delayMs);
+}
+
+function setInFront(inFront: boolean) {
+  followCalendar();
+  useDevice.setState({ inFront });
+}
+
+export function watchDevice() {
+  setInFront(isInFront(AppState.currentState));
+  AppState.addEventListener('change', (state) => setInFront(isInFront(state)));
+  if (Platform.OS === 'android') {
+    // The notification shade covers the app without a change of state.
+    AppState.addEventListener('blur', () => setInFront(false));
+    AppState.addEventListener('focus', () => setInFront(isInFront(AppState.currentState)));
+  }
+  watchConnection((online) => useDevice.setState({ online }));
+}

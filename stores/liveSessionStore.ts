@@ -1,0 +1,134 @@
+import { randomUUID } from 'expo-crypto';
+import { create } from 'zustand';
+
+import { createRunner, SETTLE_IN_MS, type Runner, type Tick } from '@/lib/breathing/runner';
+import { momentAt, timelineOf, type Moment, type Timeline } from '@/lib/breathing/timeline';
+import { dayOf } from '@/lib/practice/days';
+import { isLongEnough, sessionRecord, SHORTEST_RECORDED_SEC } from '@/lib/practice/record';
+import { deviceClock } from '@/lib/services/clock';
+import type { Pattern, Session } from '@/types/records';
+import { routeOfLink, type LinkedRoute } from '@/utils/links';
+
+import { defaultPattern } from './patternStore';
+import { checkpoints, recordSession, tellSaved } from './sessionStore';
+import { settings } from './settingsStore';
+
+const CHECKPOINT_EVERY_MS = 5000;
+
+export interface LiveSession {
+  id: string;
+  pattern: Pattern;
+  timeline: Timeline;
+  /** 'waiting' until the screen is visible. */
+  status: 'waiting' | 'running' | 'paused';
+  /** Negative while settling in. */
+  elapsedMs: number;
+  moment: Moment;
+  /** How many phase cues have fallen due. */
+  cues: number;
+  musicOn: boolean;
+}
+
+export interface Outcome {
+  session: Session;
+  unwell: boolean;
+}
+
+export const useLiveSession = create<{ live: LiveSession | null; outcome: Outcome | null }>(() => ({
+  live: null,
+  outcome: null,
+}));
+
+let runner: Runner | null = null;
+let stoppingUnwell = false;
+
+function update(changes: (live: LiveSession) => Partial<LiveSession>) {
+  useLiveSession.setState(({ live }) => ({ live: live && { ...live, ...changes(live) } }));
+}
+
+/** Readies the default pattern, unless a session is open already. */
+export function openSession() {
+  if (runner) return;
+  const id = randomUUID();
+  const pattern = defaultPattern();
+  const timeline = timelineOf(pattern);
+  const { settleInOn, musicVolume } = settings.get();
+  const leadInMs = settleInOn ? SETTLE_IN_MS : 0;
+  let started: { startedAtMs: number; day: string } | undefined;
+  let lastCheckpoint = { step: -1, elapsedMs: -Infinity };
+
+  /** The wall clock is read once, at the first breath. */
+  function startOfPractice(practisedMs: number) {
+    const startedAtMs = Math.round(Date.now() - practisedMs);
+    started ??= { startedAtMs, day: dayOf(startedAtMs) };
+    return { id, pattern, ...started };
+  }
+
+  function onTick({ running, elapsedMs, moment, cue }: Tick) {
+    const status = running ? 'running' : 'paused';
+    update(({ cues }) => ({ status, elapsedMs, moment, cues: cues + Number(cue) }));
+    if (elapsedMs < 0) return;
+
+    const start = startOfPractice(elapsedMs);
+    const isDue =
+      !running ||
+      moment.step !== lastCheckpoint.step ||
+      elapsedMs - lastCheckpoint.elapsedMs >= CHECKPOINT_EVERY_MS;
+    if (isDue && elapsedMs >= SHORTEST_RECORDED_SEC * 1000) {
+      lastCheckpoint = { step: moment.step, elapsedMs };
+      void checkpoints.accept([sessionRecord(start, elapsedMs)]);
+    }
+  }
+
+  function onEnd(practisedMs: number) {
+    const session = sessionRecord(startOfPractice(practisedMs), practisedMs);
+    runner = null;
+    void recordSession(session);
+    useLiveSession.setState({ live: null, outcome: { session, unwell: stoppingUnwell } });
+  }
+
+  stoppingUnwell = false;
+  runner = createRunner({ timeline, clock: deviceClock, leadInMs, onTick, onEnd });
+  useLiveSession.setState({
+    live: {
+      id,
+      pattern,
+      timeline,
+      status: 'waiting',
+      elapsedMs: 0 - leadInMs,
+      moment: momentAt(timeline, 0),
+      cues: 0,
+      musicOn: pattern.trackId !== null && musicVolume > 0,
+    },
+  });
+}
+
+export const runSession = () => runner?.run();
+export const pauseSession = () => runner?.pause();
+export const stopSession = () => runner?.stop();
+export const stopIfAbandoned = () => runner?.stopIfAbandoned();
+export const toggleMusic = () => update(({ musicOn }) => ({ musicOn: !musicOn }));
+
+/** The time practised at this instant, for the animation to start from. */
+export const elapsedNowMs = () => runner?.elapsedMs() ?? 0;
+
+export function stopUnwell() {
+  stoppingUnwell = true;
+  stopSession();
+}
+
+/** Where a widget's or a notification's link leads. While a session is open, every link returns to it. */
+export function destinationOf(link: string): LinkedRoute {
+  const route = routeOfLink(link);
+  if (!runner) return route;
+  stopIfAbandoned();
+  if (runner) return '/session';
+
+  // The session was left paused long ago. Start means a new one, not the old one's summary.
+  const ended = useLiveSession.getState().outcome?.session;
+  if (route === '/session') {
+    if (ended && isLongEnough(ended)) tellSaved(ended);
+    openSession();
+  }
+  return route;
+}

@@ -1,0 +1,44 @@
+import { create } from 'zustand';
+
+import { createLocalBilling } from '@/lib/services/billing/local';
+import type { BillingResult } from '@/lib/services/billing/types';
+
+import { useDevice } from './deviceStore';
+import { settings } from './settingsStore';
+
+export const BILLING_TIMEOUT_MS = 15_000;
+
+export const billing = createLocalBilling(() => settings.get().proUnlocked);
+
+export type UnlockAttempt = BillingResult | { outcome: 'working' | 'timedOut' };
+
+export const useUnlock = create<{ attempt: UnlockAttempt | null }>(() => ({ attempt: null }));
+
+/** Only a success changes the cached status, so Pro goes on working offline. */
+async function ask(action: 'purchase' | 'restore'): Promise<BillingResult> {
+  if (!useDevice.getState().online) return { outcome: 'unreachable' };
+  const result = await billing[action]().catch((): BillingResult => ({ outcome: 'unreachable' }));
+  if (result.outcome === 'unlocked' && !settings.get().proUnlocked) {
+    void settings.change({ proUnlocked: true });
+  }
+  return result;
+}
+
+/** An answer that comes after the timeout still counts. */
+export async function attemptUnlock(action: 'purchase' | 'restore') {
+  if (useUnlock.getState().attempt?.outcome === 'working') return;
+  useUnlock.setState({ attempt: { outcome: 'working' } });
+  const timer = setTimeout(
+    () => useUnlock.setState({ attempt: { outcome: 'timedOut' } }),
+    BILLING_TIMEOUT_MS,
+  );
+  const attempt = await ask(action);
+  clearTimeout(timer);
+  useUnlock.setState({ attempt });
+}
+
+export function forgetAttempt() {
+  if (useUnlock.getState().attempt?.outcome !== 'working') useUnlock.setState({ attempt: null });
+}
+
+export const restoreQuietly = () => ask('restore');
