@@ -1,0 +1,3 @@
+import { destinationOf } from '@/stores/liveSessionStore';
+
+export const redirectSystemPath = ({ path }: { path: string }) => destinationOf(path);

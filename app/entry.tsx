@@ -1,0 +1,1 @@
+export { EntryEditor as default } from '@/components/journal/EntryEditor';

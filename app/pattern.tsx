@@ -1,0 +1,1 @@
+export { PatternEditor as default } from '@/components/patterns/PatternEditor';

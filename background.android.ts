@@ -1,0 +1,6 @@
+import { registerWidgetTaskHandler } from 'react-native-android-widget';
+
+import './lib/services/reminders';
+import { drawFromStorage } from './widgets/android/task';
+
+registerWidgetTaskHandler(drawFromStorage);

@@ -1,0 +1,52 @@
+import { Redirect } from 'expo-router';
+import { useEffect, useState } from 'react';
+
+import { Screen } from '@/components/shell/Screen';
+import { RowGroup } from '@/components/ui/Card';
+import { Loading, Message } from '@/components/ui/Message';
+import { Row } from '@/components/ui/Row';
+import type { Standing } from '@/lib/services/game/types';
+import { badges, gameNetwork } from '@/stores/badgeStore';
+import { useDevice } from '@/stores/deviceStore';
+import { settings } from '@/stores/settingsStore';
+import { counted } from '@/utils/words';
+
+function Standings() {
+  const online = useDevice((state) => state.online);
+  const earned = badges.use((state) => state.records);
+  const [standings, setStandings] = useState<Standing[] | 'loading' | 'unreachable'>('loading');
+  useEffect(() => {
+    if (online) gameNetwork.leaderboard().then(setStandings, () => setStandings('unreachable'));
+  }, [online, earned]);
+
+  if (!online || standings === 'unreachable') {
+    return (
+      <Message
+        icon="wifi-off"
+        title="Unavailable offline"
+        text="Your badges are safe, and are reported when you are back online."
+      />
+    );
+  }
+  if (standings === 'loading') return <Loading />;
+  return (
+    <RowGroup note="This version is not connected to a game network, so the leaderboard holds only your own score.">
+      {standings.map((standing, index) => (
+        <Row
+          key={index}
+          title={`${index + 1}. ${standing.name}`}
+          detail={counted(standing.badges, 'badge')}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+export function LeaderboardScreen() {
+  if (!settings.useValue((each) => each.gameOn)) return <Redirect href="/settings" />;
+  return (
+    <Screen title="Leaderboard">
+      <Standings />
+    </Screen>
+  );
+}

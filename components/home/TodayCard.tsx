@@ -1,0 +1,69 @@
+import { useWindowDimensions, View } from 'react-native';
+
+import { Ring } from '@/components/progress/Ring';
+import { WeekDots } from '@/components/progress/WeekDots';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { weekdayName, weekdayOf } from '@/lib/practice/days';
+import { MARK_WORDS } from '@/lib/practice/progress';
+import { useProgress } from '@/stores/progressStore';
+import { streakText } from '@/utils/words';
+
+const ENCOURAGEMENT = {
+  none: 'Ready when you are',
+  some: 'A good start to today',
+  met: 'Goal met. Well done',
+};
+
+/** Below this height the streak goes beside the ring, which keeps the pattern in view. */
+const SHORT_SCREEN = 720;
+
+export function TodayCard() {
+  const { minutes, goalMinutes, ring, mark, streak, week, hasSessions } = useProgress();
+  const { height } = useWindowDimensions();
+  const isShort = height < SHORT_SCREEN;
+  const size = isShort ? 124 : Math.round(Math.min(220, height * 0.45 - 190));
+  const days = week.map((each) => ({ ...each, name: weekdayName(weekdayOf(each.day)) }));
+
+  return (
+    <Card className="grow items-center justify-evenly">
+      <View
+        className={`w-full items-center justify-center ${isShort ? 'flex-row flex-wrap gap-2' : 'gap-5'}`}
+      >
+        <Ring fraction={ring} size={size}>
+          <View
+            accessible
+            aria-label={`${minutes} of ${goalMinutes} minutes today`}
+            role="group"
+            className="items-center"
+          >
+            <Text
+              testID="home-minutes"
+              allowFontScaling={false}
+              className="font-semibold tracking-tight"
+              style={{ fontSize: Math.round(size * 0.28), lineHeight: Math.round(size * 0.32) }}
+            >
+              {minutes}
+            </Text>
+            <Text maxFontSizeMultiplier={1.3} className="text-[14px] leading-[18px] text-subtle">
+              of {goalMinutes} min
+            </Text>
+          </View>
+        </Ring>
+        <View className={`max-w-full items-center ${isShort ? 'grow basis-[7.5rem]' : ''}`}>
+          <Text kind="heading" testID="home-streak" className="text-center">
+            {streakText(streak.current)}
+          </Text>
+          <Text kind="subtle" className="text-center">
+            {hasSessions ? ENCOURAGEMENT[mark] : 'No sessions yet – start your first'}
+          </Text>
+        </View>
+      </View>
+      <WeekDots
+        dotSize={22}
+        week={days.map((each) => ({ letter: each.name.charAt(0), mark: each.mark }))}
+        spoken={days.map((each) => `${each.name}: ${MARK_WORDS[each.mark]}`).join('. ')}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { Pressable } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { moodAndStressText } from '@/lib/journal/exportText';
+import { dayOf, dayText } from '@/lib/practice/days';
+import type { JournalEntry } from '@/types/records';
+import { localTimeText } from '@/utils/words';
+
+/** More than three lines can show. Laying out the whole of a long entry would slow the list. */
+const PREVIEW_LENGTH = 300;
+
+export const EntryCard = memo(function EntryCard(props: { entry: JournalEntry; isDraft: boolean }) {
+  const { entry, isDraft } = props;
+  const when = `${dayText(dayOf(new Date(entry.createdAt)))}, ${localTimeText(entry.createdAt)}`;
+  return (
+    <Pressable
+      role="button"
+      onPress={() => router.navigate({ pathname: '/entry', params: { id: entry.id } })}
+      className={`gap-1 rounded-xl border bg-card p-4 active:bg-muted ${isDraft ? 'border-accent' : 'border-border'}`}
+    >
+      <Text kind="subtle">{isDraft ? 'Draft, not saved yet' : when}</Text>
+      <Text numberOfLines={3}>{entry.text.slice(0, PREVIEW_LENGTH)}</Text>
+      <Text kind="label" className="text-link">
+        {moodAndStressText(entry)}
+      </Text>
+    </Pressable>
+  );
+});

@@ -1,0 +1,138 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { CHECK_FIELDS, SaveFooter } from '@/components/shell/SaveFooter';
+import { Screen } from '@/components/shell/Screen';
+import { useForm } from '@/components/shell/useForm';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/Card';
+import { Choice } from '@/components/ui/Choice';
+import { Field } from '@/components/ui/Field';
+import { SwitchRow } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { useLock } from '@/components/unlock/useLock';
+import { copyName, patternFormOf, previewText, readPatternForm } from '@/lib/breathing/patternForm';
+import { countsText, PHASE_LABELS, TRACK_NAMES } from '@/lib/breathing/patterns';
+import { OWN_PATTERN, withClassic } from '@/lib/practice/unlock';
+import { newPattern, patterns } from '@/stores/patternStore';
+import { END_MODES, PHASES, TRACK_IDS, type Pattern } from '@/types/records';
+import { capitalised } from '@/utils/words';
+
+const END_OPTIONS = END_MODES.map((value) => ({ value, label: capitalised(value) }));
+
+function startingPoint({ id, copyOf }: { id?: string; copyOf?: string }): Pattern {
+  const found = withClassic(patterns.all()).find((each) => each.id === (id ?? copyOf));
+  if (!found) return newPattern('');
+  return id ? found : newPattern(copyName(found.name), found);
+}
+
+export function PatternEditor() {
+  const params = useLocalSearchParams<{ id?: string; copyOf?: string }>();
+  const [pattern] = useState(() => startingPoint(params));
+  const isNew = pattern.id !== params.id;
+  const { values, setter, ...form } = useForm(patternFormOf(pattern));
+  const { locked, unlessLocked } = useLock();
+  const reading = readPatternForm(values);
+
+  /** A wrong value is flagged as it is typed; an empty field only on Save. */
+  const field = (name: 'name' | 'secondsPerCount' | 'endValue' | (typeof PHASES)[number]) => ({
+    value: values[name],
+    onChangeText: setter(name),
+    error: form.wasSubmitted || values[name] !== '' ? reading.errors[name] : undefined,
+  });
+
+  function save() {
+    form.noteSubmitted();
+    if (!reading.value) return;
+    void patterns.save({ ...pattern, ...reading.value });
+    form.leave();
+  }
+
+  const confirmDelete = () =>
+    form.ask({
+      title: `Delete ${pattern.name}?`,
+      text: 'Sessions that used it stay as they are.',
+      confirmLabel: 'Delete',
+      onConfirm() {
+        void patterns.remove(pattern.id);
+        form.leave();
+      },
+    });
+
+  const duplicate = () => router.push({ pathname: '/pattern', params: { copyOf: pattern.id } });
+
+  return (
+    <Screen
+      title={isNew ? 'New pattern' : 'Edit pattern'}
+      footer={
+        <SaveFooter
+          problem={form.wasSubmitted && !reading.value && CHECK_FIELDS}
+          onSave={() => unlessLocked({ pattern }, save)}
+        />
+      }
+    >
+      {pattern.isBuiltIn ? (
+        <View>
+          <Text kind="heading">{`${pattern.name} ${countsText(pattern)}`}</Text>
+          <Text kind="subtle">Its counts are fixed. Duplicate it to change them.</Text>
+        </View>
+      ) : (
+        <>
+          <Field label="Name" {...field('name')} />
+          {[PHASES.slice(0, 2), PHASES.slice(2)].map((pair, row) => (
+            <View key={row} className="flex-row gap-3">
+              {pair.map((phase) => (
+                <Field
+                  key={phase}
+                  label={`${PHASE_LABELS[phase]} counts`}
+                  inputMode="numeric"
+                  className="flex-1"
+                  {...field(phase)}
+                />
+              ))}
+            </View>
+          ))}
+        </>
+      )}
+      <Field label="Seconds per count" inputMode="decimal" {...field('secondsPerCount')} />
+      <Banner text={previewText(values)} />
+      <Choice
+        label="End after"
+        options={END_OPTIONS}
+        value={values.endMode}
+        onChange={setter('endMode')}
+      />
+      <Field label={`Number of ${values.endMode}`} inputMode="numeric" {...field('endValue')} />
+      <Choice
+        label="Music"
+        value={values.trackId}
+        onChange={(track) => unlessLocked({ track }, () => setter('trackId')(track))}
+        options={[null, ...TRACK_IDS].map((track) => {
+          const label = track ? TRACK_NAMES[track] : 'None';
+          return locked({ track })
+            ? { value: track, label, spoken: `${label}, needs Pro`, icon: 'lock' as const }
+            : { value: track, label };
+        })}
+      />
+      <RowGroup>
+        <SwitchRow title="Haptics" on={values.haptics} onChange={setter('haptics')} />
+      </RowGroup>
+      {!isNew && (
+        <View className="gap-2">
+          <Button
+            look="outline"
+            icon="copy"
+            label="Duplicate"
+            onPress={() => unlessLocked(OWN_PATTERN, duplicate)}
+          />
+          {!pattern.isBuiltIn && (
+            <Button look="danger" icon="trash-2" label="Delete pattern" onPress={confirmDelete} />
+          )}
+        </View>
+      )}
+      {form.dialog}
+    </Screen>
+  );
+}

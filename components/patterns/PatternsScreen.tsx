@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { Screen } from '@/components/shell/Screen';
+import { AddButton, Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { useLock } from '@/components/unlock/useLock';
+import { countsText, paceAndLengthText } from '@/lib/breathing/patterns';
+import { OWN_PATTERN, withClassic } from '@/lib/practice/unlock';
+import { patterns, useDefaultPattern } from '@/stores/patternStore';
+import { settings } from '@/stores/settingsStore';
+
+const edit = (params: { id?: string }) => router.navigate({ pathname: '/pattern', params });
+
+export function PatternsScreen() {
+  const all = withClassic(patterns.use((state) => state.records));
+  const chosenId = useDefaultPattern().id;
+  const { locked, unlessLocked } = useLock();
+
+  return (
+    <Screen
+      title="Patterns"
+      overlay={
+        <AddButton label="New pattern" onPress={() => unlessLocked(OWN_PATTERN, () => edit({}))} />
+      }
+    >
+      <View role="radiogroup" aria-label="Default pattern">
+        <RowGroup
+          note={`Start runs the ticked pattern, here and on the widget. ${
+            locked(OWN_PATTERN) ? 'Patterns of your own come with Pro.' : 'Tap + to make your own.'
+          }`}
+        >
+          {all.map((pattern) => {
+            const { id, name } = pattern;
+            const chosen = id === chosenId;
+            return (
+              <Row
+                key={id}
+                chosen={chosen}
+                icon={locked({ pattern }) ? 'lock' : chosen ? 'check-circle' : 'circle'}
+                title={name}
+                detail={`${countsText(pattern)} · ${paceAndLengthText(pattern)}`}
+                onPress={() =>
+                  unlessLocked({ pattern }, () => settings.change({ defaultPatternId: id }))
+                }
+                aside={
+                  <Button
+                    size="icon"
+                    look="quiet"
+                    icon="edit-2"
+                    label={`Edit ${name}`}
+                    onPress={() => edit({ id })}
+                  />
+                }
+              />
+            );
+          })}
+        </RowGroup>
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { Platform, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Field } from '@/components/ui/Field';
+import { Text } from '@/components/ui/Text';
+import { coordinatesText } from '@/lib/reminders/coordinates';
+import { reminderScheduler } from '@/lib/services/reminders';
+
+interface Props {
+  value: string;
+  onChange(place: string): void;
+  error?: string;
+}
+
+export function PlaceField({ value, onChange, error }: Props) {
+  const [busy, setBusy] = useState(false);
+  const [problem, setProblem] = useState('');
+
+  async function locate() {
+    setBusy(true);
+    try {
+      const place = await reminderScheduler.currentPlace();
+      if (place) onChange(coordinatesText(place));
+      setProblem(
+        place ? '' : 'Location access is off. Allow it in system settings, or type the place.',
+      );
+    } catch {
+      setProblem('Your location could not be found. Check that location is on, or type the place.');
+    }
+    setBusy(false);
+  }
+
+  return (
+    <View className="gap-2">
+      <Field
+        label="Place"
+        hint="Latitude and longitude, typed or pasted from a maps app."
+        placeholder="48.8584, 2.2945"
+        autoCorrect={false}
+        value={value}
+        onChangeText={onChange}
+        error={error}
+      />
+      {Platform.OS !== 'web' && (
+        <Button
+          look="outline"
+          icon="crosshair"
+          label="Use my current location"
+          busy={busy}
+          disabled={busy}
+          onPress={locate}
+        />
+      )}
+      {problem ? <Text kind="error">{problem}</Text> : null}
+    </View>
+  );
+}

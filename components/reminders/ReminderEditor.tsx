@@ -1,0 +1,127 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { CHECK_FIELDS, SaveFooter } from '@/components/shell/SaveFooter';
+import { Screen } from '@/components/shell/Screen';
+import { useForm } from '@/components/shell/useForm';
+import { Button } from '@/components/ui/Button';
+import { Choice, MultiChoice } from '@/components/ui/Choice';
+import { Field } from '@/components/ui/Field';
+import { useLock } from '@/components/unlock/useLock';
+import { WEEK_ORDER, weekdayName } from '@/lib/practice/days';
+import { readReminderForm, reminderFormOf } from '@/lib/reminders/form';
+import { TRIGGER_LABELS } from '@/lib/reminders/rules';
+import { reminders, saveReminder } from '@/stores/reminderStore';
+import { TRIGGERS } from '@/types/records';
+
+import { PlaceField } from './PlaceField';
+import { TimeField } from './TimeField';
+
+const WEEKDAYS = WEEK_ORDER.map((value) => ({
+  value,
+  label: weekdayName(value).slice(0, 3),
+  spoken: weekdayName(value),
+}));
+const WHEN = TRIGGERS.map((value) => ({ value, label: TRIGGER_LABELS[value] }));
+
+export function ReminderEditor() {
+  const { id = '' } = useLocalSearchParams<{ id?: string }>();
+  const [existing] = useState(() => reminders.find(id));
+  const { values, setter, ...form } = useForm(reminderFormOf(existing));
+  const { locked, unlessLocked } = useLock();
+  const [saving, setSaving] = useState(false);
+  const [refusal, setRefusal] = useState<string | null>(null);
+  const reading = readReminderForm(values);
+  const errors = form.wasSubmitted ? reading.errors : {};
+
+  async function save() {
+    form.noteSubmitted();
+    if (!reading.value) return;
+    setSaving(true);
+    const reason = await saveReminder(reading.value, reminders.find(id));
+    setRefusal(reason);
+    if (reason) setSaving(false);
+    else form.leave();
+  }
+
+  const confirmDelete = () =>
+    form.ask({
+      title: 'Delete this reminder?',
+      text: 'It will not ring again.',
+      confirmLabel: 'Delete',
+      onConfirm() {
+        void reminders.remove(id);
+        form.leave();
+      },
+    });
+
+  return (
+    <Screen
+      title={existing ? 'Edit reminder' : 'New reminder'}
+      footer={
+        <SaveFooter
+          busy={saving}
+          problem={form.wasSubmitted && !reading.value ? CHECK_FIELDS : refusal}
+          onSave={() => unlessLocked({ reminder: values.kind }, save)}
+        />
+      }
+    >
+      {!existing && (
+        <Choice<typeof values.kind>
+          label="Remind me"
+          value={values.kind}
+          onChange={(kind) => unlessLocked({ reminder: kind }, () => setter('kind')(kind))}
+          options={[
+            { value: 'time', label: 'At a time' },
+            {
+              value: 'location',
+              label: 'At a place',
+              icon: locked({ reminder: 'location' }) ? 'lock' : undefined,
+            },
+          ]}
+        />
+      )}
+      {values.kind === 'time' ? (
+        <>
+          <TimeField value={values.time} onChange={setter('time')} error={errors.time} />
+          <MultiChoice
+            label="Days"
+            options={WEEKDAYS}
+            perRow={4}
+            value={values.weekdays}
+            onChange={setter('weekdays')}
+            error={errors.weekdays}
+          />
+        </>
+      ) : (
+        <>
+          <PlaceField value={values.place} onChange={setter('place')} error={errors.place} />
+          <Field
+            label="Radius in metres"
+            inputMode="numeric"
+            value={values.radiusM}
+            onChangeText={setter('radiusM')}
+            error={errors.radiusM}
+          />
+          <Choice
+            label="When I"
+            options={WHEN}
+            value={values.trigger}
+            onChange={setter('trigger')}
+          />
+        </>
+      )}
+      <Field
+        label="Label"
+        hint="Optional. It is the notification's title."
+        value={values.label}
+        onChangeText={setter('label')}
+        error={errors.label}
+      />
+      {existing && (
+        <Button look="danger" icon="trash-2" label="Delete reminder" onPress={confirmDelete} />
+      )}
+      {form.dialog}
+    </Screen>
+  );
+}

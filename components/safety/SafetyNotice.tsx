@@ -1,0 +1,45 @@
+import { Screen } from '@/components/shell/Screen';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/Card';
+import { Message } from '@/components/ui/Message';
+import { Row } from '@/components/ui/Row';
+import { APP_NAME } from '@/utils/identity';
+
+interface Props {
+  onAccept(): void;
+  /** After "Feeling unwell? Stop": what became of the session. */
+  stopped?: string;
+}
+
+export const SafetyNotice = ({ onAccept, stopped }: Props) => (
+  <Screen
+    title="Safety notice"
+    place="alone"
+    footer={<Button size="large" label="I understand" testID="safety-accept" onPress={onAccept} />}
+  >
+    <Message
+      icon="wind"
+      title={stopped ? 'Breathe normally, and rest' : 'Before you begin'}
+      text={`${APP_NAME} is for general wellness only. It gives no medical advice, and it does not diagnose or treat any condition.`}
+    />
+    <RowGroup>
+      <Row
+        icon="pause-circle"
+        title="Stop if you feel dizzy or unwell"
+        detail="Go back to your normal breathing. If the feeling is severe or does not pass, get medical help."
+      />
+      <Row
+        icon="heart"
+        title="Ask a clinician first"
+        detail="If you are pregnant, or have a heart or lung condition, high or low blood pressure, epilepsy or panic attacks."
+      />
+      <Row
+        icon="shield"
+        title="Practise somewhere safe"
+        detail="Sit or lie down. Never practise while driving or in water, and never force a hold."
+      />
+    </RowGroup>
+    {stopped && <Banner text={stopped} />}
+  </Screen>
+);

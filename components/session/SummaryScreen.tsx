@@ -1,0 +1,100 @@
+import { Redirect, router } from 'expo-router';
+import { useState } from 'react';
+
+import { UnwellScreen } from '@/components/safety/UnwellScreen';
+import { goHome } from '@/components/shell/navigation';
+import { Screen } from '@/components/shell/Screen';
+import { Button } from '@/components/ui/Button';
+import { Card, RowGroup } from '@/components/ui/Card';
+import { Choice, ONE_TO_FIVE } from '@/components/ui/Choice';
+import { Figure } from '@/components/ui/Figure';
+import { Message } from '@/components/ui/Message';
+import { Row } from '@/components/ui/Row';
+import { isLongEnough, SHORTEST_RECORDED_SEC } from '@/lib/practice/record';
+import { streakOn } from '@/lib/practice/streak';
+import { journal } from '@/stores/journalStore';
+import { useLiveSession } from '@/stores/liveSessionStore';
+import { usePracticeDays, useProgress } from '@/stores/progressStore';
+import { sessions } from '@/stores/sessionStore';
+import type { Session } from '@/types/records';
+import { clockText, streakText } from '@/utils/words';
+
+function StreakChange({ session }: { session: Session }) {
+  const { today, minutes, goalMinutes, streak } = useProgress();
+  const days = usePracticeDays();
+  const without = { ...days, [session.day]: (days[session.day] ?? 0) - session.durationSec };
+  const before = streakOn(today, without, goalMinutes).current;
+  const change = streak.current > before ? `Up from ${before}` : 'No change';
+  return (
+    <Row
+      icon="trending-up"
+      title={streakText(streak.current)}
+      detail={`${change} · ${minutes} of ${goalMinutes} min today`}
+    />
+  );
+}
+
+function Reflection({ session }: { session: Session }) {
+  const { id } = session;
+  const rating = sessions.use(() => sessions.find(id)?.calmRating ?? null);
+  const note = journal.use(({ records }) => records.find((entry) => entry.sessionId === id));
+  const params = note ? { id: note.id } : { sessionId: id };
+  return (
+    <>
+      <RowGroup>
+        <StreakChange session={session} />
+        <Row
+          icon="edit-3"
+          title={note ? 'Edit journal note' : 'Add journal note'}
+          onPress={() => router.navigate({ pathname: '/entry', params })}
+        />
+      </RowGroup>
+      <Choice
+        label="How calm do you feel?"
+        hint="Optional. 5 is very calm."
+        options={ONE_TO_FIVE}
+        value={rating}
+        onChange={(calmRating) => sessions.edit(id, { calmRating })}
+      />
+    </>
+  );
+}
+
+export function SummaryScreen() {
+  // A later session, opened over this screen by a link, gets a summary of its own.
+  const [outcome] = useState(useLiveSession.getState().outcome);
+  if (!outcome) return <Redirect href="/" />;
+  const { session, unwell } = outcome;
+  if (unwell) return <UnwellScreen session={session} />;
+
+  const recorded = isLongEnough(session);
+  return (
+    <Screen
+      title="Summary"
+      place="alone"
+      footer={
+        <Button
+          size="large"
+          testID="summary-save"
+          label={recorded ? 'Save' : 'Done'}
+          onPress={goHome}
+        />
+      }
+    >
+      {recorded ? (
+        <Message icon="check" title={session.completed ? 'Session complete' : 'Session recorded'} />
+      ) : (
+        <Message
+          icon="clock"
+          title="Too short to record"
+          text={`Sessions count from ${SHORTEST_RECORDED_SEC} seconds. Come back whenever you like.`}
+        />
+      )}
+      <Card className="flex-row">
+        <Figure testID="summary-duration" label="Duration" value={clockText(session.durationSec)} />
+        <Figure testID="summary-cycles" label="Cycles" value={session.cycles} />
+      </Card>
+      {recorded && <Reflection session={session} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import { useIsFocused } from '@react-navigation/native';
+import { router } from 'expo-router';
+import { useEffect, useLayoutEffect } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+import { useDevice } from '@/stores/deviceStore';
+import {
+  openSession,
+  pauseSession,
+  runSession,
+  stopSession,
+  useLiveSession,
+} from '@/stores/liveSessionStore';
+
+/** Ties the session to its screen: it starts once seen, and however the screen goes it is recorded. */
+export function useSessionLifecycle() {
+  const isFocused = useIsFocused();
+  const inFront = useDevice((state) => state.inFront);
+  const isOpen = useLiveSession(({ live }) => live !== null);
+  const isWaiting = useLiveSession(({ live }) => live?.status === 'waiting');
+
+  useLayoutEffect(openSession, []);
+  useEffect(() => stopSession, []);
+
+  useEffect(() => {
+    if (!isWaiting || !isFocused || !inFront) return;
+    const frame = requestAnimationFrame(runSession);
+    return () => cancelAnimationFrame(frame);
+  }, [isWaiting, isFocused, inFront]);
+
+  useEffect(() => {
+    if (!isFocused) pauseSession();
+    // Asked afresh: on the first render the session is not open yet.
+    else if (!useLiveSession.getState().live) router.replace('/summary');
+  }, [isOpen, isFocused]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !isFocused) return;
+    // Back pauses. A second Back stops, which records the session.
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      if (useLiveSession.getState().live?.status === 'running') pauseSession();
+      else stopSession();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isFocused]);
+}

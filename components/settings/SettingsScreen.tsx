@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+
+import { Screen } from '@/components/shell/Screen';
+import { RowGroup } from '@/components/ui/Card';
+import { Choice } from '@/components/ui/Choice';
+import { Row } from '@/components/ui/Row';
+import { settings, useGoalMinutes, usePro } from '@/stores/settingsStore';
+
+import { Connections } from './Connections';
+import { SettingSwitch } from './SettingSwitch';
+import { YourData } from './YourData';
+
+const VOLUMES = [0, 0.25, 0.5, 0.75, 1].map((value) => ({
+  value,
+  label: value === 0 ? 'Off' : `${value * 100}%`,
+}));
+
+export function SettingsScreen() {
+  const volume = settings.useValue((each) => each.musicVolume);
+  const goalMinutes = useGoalMinutes();
+  const pro = usePro();
+  return (
+    <Screen title="Settings" place="tab">
+      <RowGroup title="Practice">
+        <Row
+          icon="target"
+          title="Goals & reminders"
+          detail={`${goalMinutes} min a day`}
+          onPress={() => router.navigate('/goals')}
+        />
+        <Row icon="wind" title="Patterns" onPress={() => router.navigate('/patterns')} />
+        <Row icon="grid" title="Widget" onPress={() => router.navigate('/widget')} />
+        <Row
+          icon={pro ? 'unlock' : 'lock'}
+          title="Pro"
+          detail={pro ? 'Unlocked' : 'Purchase or restore'}
+          onPress={() => router.navigate('/unlock')}
+        />
+        <Row icon="shield" title="Safety notice" onPress={() => router.navigate('/safety')} />
+      </RowGroup>
+      <RowGroup title="During a session">
+        <SettingSwitch
+          name="hapticsOn"
+          title="Haptics"
+          detail="One tap to inhale, two to exhale."
+        />
+        <SettingSwitch
+          name="phaseTonesOn"
+          title="Phase tones"
+          detail="A soft tone for each phase, and a chime at the end."
+        />
+        <SettingSwitch
+          name="settleInOn"
+          title="Settle in"
+          detail="Three seconds before the first breath, not counted."
+        />
+        <Choice
+          label="Music volume"
+          className="p-4"
+          options={VOLUMES}
+          value={volume}
+          onChange={(musicVolume) => settings.change({ musicVolume })}
+        />
+      </RowGroup>
+      <Connections />
+      <YourData />
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
+import { PortalHost } from '@rn-primitives/portal';
+import { router, Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+
+import { SafetyNotice } from '@/components/safety/SafetyNotice';
+import { reminderScheduler } from '@/lib/services/reminders';
+import { PALETTES } from '@/lib/theme/palette';
+import { usePalette } from '@/lib/theme/usePalette';
+import { destinationOf } from '@/stores/liveSessionStore';
+import { acceptSafetyNotice, settings } from '@/stores/settingsStore';
+import { useStorage } from '@/stores/storageStore';
+
+import { StorageBarrier } from './StorageBarrier';
+
+function Screens() {
+  useEffect(() => reminderScheduler.onTap((link) => router.navigate(destinationOf(link))), []);
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="(tabs)" />
+      {/* No slide-in, which would hide the first breath, and no swipe, which would cut it short. */}
+      <Stack.Screen
+        name="(practice)/session"
+        options={{ animation: 'none', gestureEnabled: false }}
+      />
+      <Stack.Screen name="(practice)/summary" options={{ animation: 'fade' }} />
+    </Stack>
+  );
+}
+
+/** The navigator mounts only when all is ready; the link that opened the app waits for it. */
+function Gate() {
+  const status = useStorage((state) => state.status);
+  const hasAccepted = settings.useValue((each) => each.disclaimerAcceptedAt !== null);
+  useEffect(() => {
+    if (status !== 'loading') SplashScreen.hide();
+  }, [status]);
+
+  if (status === 'loading') return null;
+  if (status !== 'ready') return <StorageBarrier status={status} />;
+  return hasAccepted ? <Screens /> : <SafetyNotice onAccept={acceptSafetyNotice} />;
+}
+
+export function AppRoot() {
+  const palette = usePalette();
+  const base = palette === PALETTES.dark ? DarkTheme : DefaultTheme;
+  const { background, border, foreground: text, link: primary } = palette;
+  const colors = { ...base.colors, background, card: background, border, text, primary };
+  return (
+    <ThemeProvider value={{ ...base, colors }}>
+      <StatusBar style="auto" />
+      <View className="flex-1 bg-background">
+        <Gate />
+        <PortalHost />
+      </View>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,61 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useSyncExternalStore } from 'react';
+import { ScrollView } from 'react-native';
+
+import { Banner } from '@/components/ui/Banner';
+import { showNotice, useNotice } from '@/stores/noticeStore';
+import { readRemaining } from '@/stores/startup';
+import { disk, dismissDamage, useStorage } from '@/stores/storageStore';
+
+/** Screens behind the one in front stay mounted, and must not announce the same message again. */
+function useIsInFront() {
+  const navigation = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (changed: () => void) => {
+      const stops = (['focus', 'blur'] as const).map((event) =>
+        navigation?.addListener(event, changed),
+      );
+      return () => stops.forEach((stop) => stop?.());
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+}
+
+/** What the user must know about their data, on whichever screen they are. */
+export function Notices() {
+  const { saveFailed, readFailed, damageFound } = useStorage();
+  const { text } = useNotice();
+  const isInFront = useIsInFront();
+  if (!isInFront || !(saveFailed || readFailed || damageFound || text)) return null;
+
+  return (
+    <ScrollView
+      className="max-h-[35%] grow-0"
+      contentContainerClassName="w-full max-w-page gap-2 self-center px-4 pt-3"
+    >
+      {saveFailed && (
+        <Banner
+          problem
+          text="Could not save. Your changes are kept while the app is open. Free some storage space, then retry."
+          action={{ label: 'Retry', onPress: disk.retry }}
+        />
+      )}
+      {readFailed && (
+        <Banner
+          problem
+          text="Some of your data could not be read, so totals may be low. It has not been changed."
+          action={{ label: 'Retry', onPress: readRemaining }}
+        />
+      )}
+      {damageFound && (
+        <Banner
+          problem
+          text="Some saved data was damaged. It has been set aside, and you can export it from Settings. The rest has loaded."
+          action={{ label: 'OK', onPress: dismissDamage }}
+        />
+      )}
+      {text && <Banner text={text} action={{ label: 'OK', onPress: () => showNotice(null) }} />}
+    </ScrollView>
+  );
+}

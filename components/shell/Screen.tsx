@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+
+import { goBack } from './navigation';
+import { Notices } from './Notices';
+
+/** The column that content sits in; a list gives it to its own container. */
+export const PAGE = 'w-full max-w-page self-center p-4';
+
+interface Props {
+  title: string;
+  /** 'tab' sits above the tab bar, 'pushed' has a Back button, and 'alone' has neither. */
+  place?: 'tab' | 'pushed' | 'alone';
+  /** Stays in view at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** Floats over the content. */
+  overlay?: ReactNode;
+  /** The content is a list that scrolls by itself. */
+  isList?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({ title, place = 'pushed', footer, overlay, isList, children }: Props) {
+  const insets = useSafeAreaInsets();
+  const padding = { paddingTop: insets.top, paddingBottom: place === 'tab' ? 0 : insets.bottom };
+  return (
+    <View className="flex-1 bg-background" style={padding}>
+      {/* Android draws edge to edge and no longer resizes the window, so it needs padding too. */}
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View className="min-h-14 justify-center border-b border-border">
+          <Text
+            role="heading"
+            aria-level={1}
+            kind="heading"
+            className={`py-1 text-center ${place === 'pushed' ? 'px-12' : 'px-4'}`}
+          >
+            {title}
+          </Text>
+          {place === 'pushed' && (
+            <Button
+              label="Back"
+              icon="arrow-left"
+              size="icon"
+              look="quiet"
+              className="absolute left-1"
+              onPress={goBack}
+            />
+          )}
+        </View>
+        <Notices />
+        <View className="flex-1">
+          {isList ? (
+            children
+          ) : (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName={`${PAGE} grow gap-5 ${overlay ? 'pb-24' : ''}`}
+            >
+              {children}
+            </ScrollView>
+          )}
+          {overlay}
+        </View>
+        {footer && <View className={`${PAGE} gap-2 pt-2`}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}

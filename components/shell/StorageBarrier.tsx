@@ -1,0 +1,33 @@
+import { Button } from '@/components/ui/Button';
+import { Message } from '@/components/ui/Message';
+import { openData } from '@/stores/startup';
+import { APP_NAME } from '@/utils/identity';
+
+import { Screen } from './Screen';
+
+const BARRIERS = {
+  unreadable: {
+    title: 'Your data could not be read',
+    text: 'Nothing has been changed or deleted. Try again, or restart the device if this goes on.',
+    action: { label: 'Try again', onPress: openData },
+  },
+  newerFormat: {
+    title: 'Please update the app',
+    text: 'Your data was saved by a newer version. It has been left untouched.',
+    action: undefined,
+  },
+  takenOver: {
+    title: 'Open in another tab',
+    text: 'This tab has stopped, so that the two cannot overwrite each other.',
+    action: { label: 'Use this tab', onPress: () => location.reload() },
+  },
+};
+
+export function StorageBarrier({ status }: { status: keyof typeof BARRIERS }) {
+  const { action, ...words } = BARRIERS[status];
+  return (
+    <Screen title={APP_NAME} place="alone" footer={action && <Button size="large" {...action} />}>
+      <Message icon="database" {...words} />
+    </Screen>
+  );
+}

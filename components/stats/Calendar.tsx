@@ -1,0 +1,70 @@
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { dayText, WEEK_ORDER, weekdayName } from '@/lib/practice/days';
+import { calendarRows, type Period } from '@/lib/practice/periods';
+import { dayMark, MARK_WORDS, type DayMark } from '@/lib/practice/progress';
+import type { SecondsByDay } from '@/lib/practice/streak';
+import type { Day } from '@/types/records';
+
+/** Filled, ringed or bare, so that the marks differ by more than colour. */
+const CELL: Record<DayMark, string> = {
+  met: 'bg-primary',
+  some: 'border-2 border-accent',
+  none: '',
+};
+
+interface Props {
+  month: Period;
+  today: Day;
+  seconds: SecondsByDay;
+  goalMinutes: number;
+}
+
+function DayCell({ day, mark, isToday }: { day: Day; mark: DayMark; isToday: boolean }) {
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${dayText(day, 'd MMMM')}${isToday ? ', today' : ''}: ${MARK_WORDS[mark]}`}
+      className={`h-8 w-8 items-center justify-center rounded-full ${CELL[mark]}`}
+    >
+      <Text
+        maxFontSizeMultiplier={1.4}
+        className={`text-[14px] leading-[18px] ${mark === 'met' ? 'text-onPrimary' : ''} ${isToday ? 'font-bold underline' : ''}`}
+      >
+        {Number(day.slice(8))}
+      </Text>
+    </View>
+  );
+}
+
+export const Calendar = ({ month, today, seconds, goalMinutes }: Props) => (
+  <View className="gap-1.5">
+    <View aria-hidden className="flex-row">
+      {WEEK_ORDER.map((weekday) => (
+        <Text key={weekday} className="flex-1 text-center text-xs text-subtle">
+          {weekdayName(weekday).charAt(0)}
+        </Text>
+      ))}
+    </View>
+    {calendarRows(month).map((days, row) => (
+      <View key={row} className="flex-row">
+        {days.map((day, column) => (
+          <View key={column} className="flex-1 items-center">
+            {day && (
+              <DayCell
+                day={day}
+                mark={dayMark(seconds[day] ?? 0, goalMinutes)}
+                isToday={day === today}
+              />
+            )}
+          </View>
+        ))}
+      </View>
+    ))}
+    <Text kind="subtle" className="mt-1 text-center">
+      Filled: goal met · Ringed: practised
+    </Text>
+  </View>
+);

@@ -1,0 +1,20 @@
+import { View } from 'react-native';
+
+import { Button } from './Button';
+import { Text } from './Text';
+
+interface Props {
+  text: string;
+  problem?: boolean;
+  action?: { label: string; onPress(): void };
+}
+
+export const Banner = ({ text, problem, action }: Props) => (
+  <View
+    role={problem ? 'alert' : 'status'}
+    className={`flex-row flex-wrap items-center justify-end rounded-xl ${problem ? 'bg-dangerTint' : 'bg-tint'}`}
+  >
+    <Text className="shrink grow basis-40 px-4 py-3 text-sm">{text}</Text>
+    {action && <Button look="quiet" {...action} />}
+  </View>
+);
