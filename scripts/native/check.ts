@@ -1,0 +1,70 @@
+// Bundles for both phones, runs prebuild, and checks what it generates. Nothing is compiled.
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+
+import { androidChecks } from './android';
+import { iosChecks } from './ios';
+
+const NOT_SOURCE = new Set(['node_modules', '.git', '.expo', 'dist', 'out', 'ios', 'android']);
+
+const expo = (cwd: string, ...args: string[]) =>
+  execFileSync(process.execPath, [resolve('scripts/expo.mjs'), ...args], {
+    cwd,
+    env: { ...process.env, CI: '1' },
+  });
+
+/** Text that only one platform's own modules put in a bundle. */
+const SIGNATURES = {
+  ios: ['HKCategoryTypeIdentifierMindfulSession', 'accessoryRectangular'],
+  android: ['MindfulnessSession', 'RNWidgetBackgroundTask'],
+};
+
+function checkBundle(folder: string, platform: keyof typeof SIGNATURES) {
+  const scripts = join(folder, '_expo/static/js', platform);
+  const bundle = readFileSync(join(scripts, readdirSync(scripts)[0]!), 'utf8');
+  for (const [owner, signatures] of Object.entries(SIGNATURES)) {
+    for (const text of signatures) assert.equal(bundle.includes(text), owner === platform, text);
+  }
+  // NativeWind compiles the palette for phones; without it every colour class would be empty.
+  assert.match(bundle, /"--background":\{"?light"?:.{1,40}"?dark"?:/);
+  return `${(bundle.length / 1e6).toFixed(2)} MB`;
+}
+
+async function main() {
+  // In a copy, so that native folders in the checkout are neither used nor replaced.
+  const copy = mkdtempSync(join(tmpdir(), 'native-check-'));
+  try {
+    const bundles = join(copy, 'bundles');
+    expo('.', 'export', '-p', 'ios', '-p', 'android', '--no-bytecode', '--output-dir', bundles);
+    for (const name of readdirSync('.').filter((each) => !NOT_SOURCE.has(each))) {
+      cpSync(name, join(copy, name), { recursive: true });
+    }
+    symlinkSync(resolve('node_modules'), join(copy, 'node_modules'), 'junction');
+    expo(copy, 'prebuild', '--no-install');
+
+    const checks: Record<string, () => unknown> = {
+      'iOS bundle': () => checkBundle(bundles, 'ios'),
+      'Android bundle': () => checkBundle(bundles, 'android'),
+      ...iosChecks(join(copy, 'ios')),
+      ...(await androidChecks(join(copy, 'android'))),
+    };
+    let failed = 0;
+    for (const [name, check] of Object.entries(checks)) {
+      try {
+        console.log(`ok    ${name} ${(await check()) ?? ''}`);
+      } catch (error) {
+        failed += 1;
+        console.error(`FAIL  ${name}\n${String(error).slice(0, 2000)}`);
+      }
+    }
+    console.log(`native: ${Object.keys(checks).length - failed} passed, ${failed} failed`);
+    process.exitCode = Math.sign(failed);
+  } finally {
+    rmSync(copy, { recursive: true });
+  }
+}
+
+void main();
