@@ -4,13 +4,12 @@ import { create } from 'zustand';
 import { createRunner, SETTLE_IN_MS, type Runner, type Tick } from '@/lib/breathing/runner';
 import { momentAt, timelineOf, type Moment, type Timeline } from '@/lib/breathing/timeline';
 import { dayOf } from '@/lib/practice/days';
-import { isLongEnough, sessionRecord, SHORTEST_RECORDED_SEC } from '@/lib/practice/record';
+import { sessionRecord, SHORTEST_RECORDED_SEC } from '@/lib/practice/record';
 import { deviceClock } from '@/lib/services/clock';
 import type { Pattern, Session } from '@/types/records';
-import { routeOfLink, type LinkedRoute } from '@/utils/links';
 
 import { defaultPattern } from './patternStore';
-import { checkpoints, recordSession, tellSaved } from './sessionStore';
+import { checkpoints, recordSession } from './sessionStore';
 import { settings } from './settingsStore';
 
 const CHECKPOINT_EVERY_MS = 5000;
@@ -115,20 +114,4 @@ export const elapsedNowMs = () => runner?.elapsedMs() ?? 0;
 export function stopUnwell() {
   stoppingUnwell = true;
   stopSession();
-}
-
-/** Where a widget's or a notification's link leads. While a session is open, every link returns to it. */
-export function destinationOf(link: string): LinkedRoute {
-  const route = routeOfLink(link);
-  if (!runner) return route;
-  stopIfAbandoned();
-  if (runner) return '/session';
-
-  // The session was left paused long ago. Start means a new one, not the old one's summary.
-  const ended = useLiveSession.getState().outcome?.session;
-  if (route === '/session') {
-    if (ended && isLongEnough(ended)) tellSaved(ended);
-    openSession();
-  }
-  return route;
 }

@@ -1,6 +1,7 @@
-import { Redirect, router } from 'expo-router';
+import { router } from 'expo-router';
 
 import { Screen } from '@/components/shell/Screen';
+import { ToHome } from '@/components/shell/ToHome';
 import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { BADGES, monthlyChallenge } from '@/lib/practice/achievements';
@@ -13,7 +14,7 @@ import { BADGE_CODES } from '@/types/records';
 export function AchievementsScreen() {
   const earned = badges.use((state) => state.records);
   const { month, done, needs } = monthlyChallenge(useToday(), usePracticeDays());
-  if (!settings.useValue((each) => each.gameOn)) return <Redirect href="/settings" />;
+  if (!settings.useValue((each) => each.gameOn)) return <ToHome />;
 
   return (
     <Screen title="Achievements">

@@ -1,7 +1,7 @@
-import { Redirect } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { Screen } from '@/components/shell/Screen';
+import { ToHome } from '@/components/shell/ToHome';
 import { RowGroup } from '@/components/ui/Card';
 import { Loading, Message } from '@/components/ui/Message';
 import { Row } from '@/components/ui/Row';
@@ -43,7 +43,7 @@ function Standings() {
 }
 
 export function LeaderboardScreen() {
-  if (!settings.useValue((each) => each.gameOn)) return <Redirect href="/settings" />;
+  if (!settings.useValue((each) => each.gameOn)) return <ToHome />;
   return (
     <Screen title="Leaderboard">
       <Standings />

@@ -1,9 +1,10 @@
-import { Redirect, router } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { UnwellScreen } from '@/components/safety/UnwellScreen';
 import { goHome } from '@/components/shell/navigation';
 import { Screen } from '@/components/shell/Screen';
+import { ToHome } from '@/components/shell/ToHome';
 import { Button } from '@/components/ui/Button';
 import { Card, RowGroup } from '@/components/ui/Card';
 import { Choice, ONE_TO_FIVE } from '@/components/ui/Choice';
@@ -63,7 +64,7 @@ function Reflection({ session }: { session: Session }) {
 export function SummaryScreen() {
   // A later session, opened over this screen by a link, gets a summary of its own.
   const [outcome] = useState(useLiveSession.getState().outcome);
-  if (!outcome) return <Redirect href="/" />;
+  if (!outcome) return <ToHome />;
   const { session, unwell } = outcome;
   if (unwell) return <UnwellScreen session={session} />;
 

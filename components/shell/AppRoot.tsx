@@ -1,23 +1,22 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
 import { PortalHost } from '@rn-primitives/portal';
-import { router, Stack } from 'expo-router';
+import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 
 import { SafetyNotice } from '@/components/safety/SafetyNotice';
-import { reminderScheduler } from '@/lib/services/reminders';
 import { PALETTES } from '@/lib/theme/palette';
 import { usePalette } from '@/lib/theme/usePalette';
-import { destinationOf } from '@/stores/liveSessionStore';
 import { acceptSafetyNotice, settings } from '@/stores/settingsStore';
 import { useStorage } from '@/stores/storageStore';
 
 import { StorageBarrier } from './StorageBarrier';
+import { useIncomingLinks } from './useIncomingLinks';
 
 function Screens() {
-  useEffect(() => reminderScheduler.onTap((link) => router.navigate(destinationOf(link))), []);
+  useIncomingLinks();
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />
