@@ -15,7 +15,9 @@ function asciiDigit(digit: string): string {
 
 /** Brings any keyboard's digits, signs and separators to ASCII, and drops invisible marks. */
 export function plainNumerals(text: string): string {
+  // NFKC would make plain digits of superscripts and fractions, and so read "5²" as 52.
   return text
+    .replace(/\p{No}/gu, '?')
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
     .replace(/\p{Nd}/gu, asciiDigit)
@@ -57,7 +59,7 @@ export function readText(text: string, { min, max }: Range): Reading<string> {
 /** Like readText, for a name that is shown on one line. */
 export const readLine = (text: string, range: Range) => readText(text.replace(/\s+/g, ' '), range);
 
-export type FormReading<T> =
+type FormReading<T> =
   | { value: T; errors: Partial<Record<keyof T, undefined>> }
   | { value?: undefined; errors: Partial<Record<keyof T, string>> };
 

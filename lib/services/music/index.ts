@@ -7,8 +7,9 @@ import highAir from '@/assets/audio/high-air.wav';
 import hold from '@/assets/audio/hold.wav';
 import inhale from '@/assets/audio/inhale.wav';
 import stillWater from '@/assets/audio/still-water.wav';
+import { CUE_GRACE_MS } from '@/lib/breathing/runner';
 import type { TrackId } from '@/types/records';
-import { bestEffort, createQueue, tryEach, wait } from '@/utils/async';
+import { bestEffort, createQueue, wait } from '@/utils/async';
 
 import type { MusicPlayer, Tone } from './types';
 
@@ -22,7 +23,7 @@ interface Playback {
 }
 
 const inTurn = createQueue();
-const tones = new Map<Tone, Audio.Sound>();
+const tones = new Map<Tone, Promise<Audio.Sound>>();
 let loaded: { track: TrackId; sound: Audio.Sound } | null = null;
 /** What should be heard now. Queued jobs read it late, so a slow load never plays after a pause. */
 let wanted: Playback | null = null;
@@ -39,6 +40,13 @@ async function load(source: number, isLooping: boolean) {
     shouldDuckAndroid: true,
   });
   return (await Audio.Sound.createAsync(source, { isLooping })).sound;
+}
+
+function loadedTone(tone: Tone): Promise<Audio.Sound> {
+  const loading = tones.get(tone) ?? load(TONES[tone], false);
+  tones.set(tone, loading);
+  loading.catch(() => tones.delete(tone));
+  return loading;
 }
 
 async function unload() {
@@ -83,13 +91,14 @@ export const musicPlayer: MusicPlayer = {
     queue(() => fadeOut(fadeMs).finally(unload));
   },
   prepareTones() {
-    queue(() =>
-      tryEach(Object.keys(TONES) as Tone[], async (tone) => {
-        if (!tones.has(tone)) tones.set(tone, await load(TONES[tone], false));
-      }),
-    );
+    for (const tone of Object.keys(TONES) as Tone[]) void bestEffort(() => loadedTone(tone));
   },
   playTone(tone) {
-    void bestEffort(() => tones.get(tone)?.replayAsync());
+    const dueMs = performance.now();
+    void bestEffort(async () => {
+      // The first tone of a session may still be loading.
+      const sound = await loadedTone(tone);
+      if (performance.now() - dueMs <= CUE_GRACE_MS) await sound.replayAsync();
+    });
   },
 };
