@@ -20,6 +20,8 @@ export default {
     spacing: Object.fromEntries(SPACING_STEPS.map((step) => [step, `${step * 4}px`])),
     colors: {
       transparent: 'transparent',
+      // Tailwind's reset gives placeholders this colour in a browser.
+      gray: { 400: 'var(--subtle)' },
       ...Object.fromEntries(Object.keys(PALETTES.light).map((token) => [token, `var(--${token})`])),
     },
     extend: { maxWidth: { page: '560px' } },

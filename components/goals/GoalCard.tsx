@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { useLeaveGuard } from '@/components/shell/useLeaveGuard';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
@@ -13,6 +14,7 @@ export function GoalCard() {
   const minutes = useGoalMinutes();
   const [typed, setTyped] = useState<string | null>(null);
   const reading = readNumber(typed ?? String(minutes), LIMITS.dailyMinutes);
+  const { dialog } = useLeaveGuard(reading.value !== minutes);
 
   function save() {
     if (reading.value === undefined) return;
@@ -33,6 +35,7 @@ export function GoalCard() {
         hint={`A day joins your streak at ${counted(minutes, 'minute')}. A new goal applies to past days too.`}
       />
       {typed !== null && <Button label="Save goal" onPress={save} />}
+      {dialog}
     </Card>
   );
 }

@@ -1,10 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { drafts, hasSameContent, journal } from '@/stores/journalStore';
-import { showNotice } from '@/stores/noticeStore';
+import { showNotice, useNotice } from '@/stores/noticeStore';
 import type { JournalEntry } from '@/types/records';
 
 const KEEP_EVERY_MS = 400;
+const KEPT = 'What you wrote is kept as a draft in the Journal.';
 
 const isWorthKeeping = (entry: JournalEntry) =>
   entry.text.trim() !== '' && !hasSameContent(entry, journal.find(entry.id));
@@ -19,16 +20,15 @@ export function useDraft(initial: JournalEntry) {
   const latest = useRef<JournalEntry | null>(initial);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  useEffect(
-    () => () => {
+  useEffect(() => {
+    if (useNotice.getState().text === KEPT) showNotice(null);
+    return () => {
       clearTimeout(timer.current);
       if (!latest.current) return;
       keep(latest.current);
-      if (isWorthKeeping(latest.current))
-        showNotice('What you wrote is kept as a draft in the Journal.');
-    },
-    [],
-  );
+      if (isWorthKeeping(latest.current)) showNotice(KEPT);
+    };
+  }, []);
 
   function change(changes: Partial<JournalEntry>) {
     if (!latest.current) return;

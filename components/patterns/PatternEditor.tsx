@@ -61,7 +61,7 @@ export function PatternEditor() {
       },
     });
 
-  const duplicate = () => router.push({ pathname: '/pattern', params: { copyOf: pattern.id } });
+  const duplicate = () => router.replace({ pathname: '/pattern', params: { copyOf: pattern.id } });
 
   return (
     <Screen

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 
 import { goBack } from './navigation';
 import { Notices } from './Notices';
+import { PageScroll } from './PageScroll';
 
 /** The column that content sits in; a list gives it to its own container. */
 export const PAGE = 'w-full max-w-page self-center p-4';
@@ -56,13 +57,9 @@ export function Screen({ title, place = 'pushed', footer, overlay, isList, child
           {isList ? (
             children
           ) : (
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName={`${PAGE} grow gap-5 ${overlay ? 'pb-24' : ''}`}
-            >
+            <PageScroll className={`${PAGE} grow gap-5 ${overlay ? 'pb-24' : ''}`}>
               {children}
-            </ScrollView>
+            </PageScroll>
           )}
           {overlay}
         </View>

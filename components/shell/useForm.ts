@@ -1,10 +1,7 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import { useConfirm } from '@/components/ui/confirm';
-
 import { goBack } from './navigation';
+import { useLeaveGuard } from './useLeaveGuard';
 
 /** A form's values, and the question that stands between unsaved changes and leaving. */
 export function useForm<Values extends object>(initial: Values) {
@@ -12,17 +9,8 @@ export function useForm<Values extends object>(initial: Values) {
   const [values, setValues] = useState(initial);
   const [wasSubmitted, setSubmitted] = useState(false);
   const [isDone, setDone] = useState(false);
-  const navigation = useNavigation();
-  const { dialog, ask } = useConfirm();
-
-  usePreventRemove(!isDone && JSON.stringify(values) !== JSON.stringify(pristine), ({ data }) =>
-    ask({
-      title: 'Discard your changes?',
-      text: 'They have not been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      onConfirm: () => navigation.dispatch(data.action),
-    }),
+  const { dialog, ask } = useLeaveGuard(
+    !isDone && JSON.stringify(values) !== JSON.stringify(pristine),
   );
 
   // After the render that lifts the guard.

@@ -37,7 +37,7 @@ export function Field(props: Labelling & TextInputProps) {
         placeholderTextColor={usePalette().subtle}
         textAlignVertical={input.multiline ? 'top' : 'center'}
         className={twMerge(
-          'min-h-12 rounded-lg border bg-card px-3 py-2 text-base text-foreground web:placeholder:text-subtle ios:leading-tight',
+          'min-h-12 rounded-lg border bg-card px-3 py-2 text-base text-foreground ios:leading-tight',
           error ? 'border-danger' : 'border-outline',
           // A long entry scrolls inside the field, which keeps the caret above the keyboard.
           input.multiline && 'h-40',
