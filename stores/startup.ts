@@ -2,6 +2,7 @@ import { listKeys } from '@/lib/storage/disk';
 import { ASIDE_PREFIX } from '@/lib/storage/format';
 import { claimStorage } from '@/lib/storage/soleWriter';
 import { isExpired } from '@/lib/sync/merge';
+import { wait } from '@/utils/async';
 import { readSnapshot } from '@/widgets/snapshot';
 
 import { ESSENTIAL, EVERY, HISTORY, SMALL, SYNCED } from './collections';
@@ -17,6 +18,9 @@ import { checkpoints, recoverSessions, sessions } from './sessionStore';
 import { goal } from './settingsStore';
 import { disk, useStorage, type StorageStatus } from './storageStore';
 import { restoreQuietly } from './unlockStore';
+
+/** The first screen has the thread to itself for this long, before the history is parsed. */
+const FIRST_SCREEN_MS = 100;
 
 let hasStarted = false;
 
@@ -34,7 +38,7 @@ export async function readRemaining() {
   useStorage.setState({ readFailed: EVERY.some((collection) => !collection.isWhole()) });
 }
 
-/** Reads enough for the first screen, which takes as long after ten years as after one day. */
+/** Reads enough for the first screen. With a snapshot to show, that leaves out the history. */
 async function readFirst(): Promise<boolean> {
   const [keys, snapshot] = await Promise.all([listKeys().catch(() => null), readSnapshot()]);
   if (!keys) return false;
@@ -55,6 +59,7 @@ export async function openData() {
   const leftOpen = checkpoints.all();
   setStatus('ready');
 
+  if (!HISTORY.every((collection) => collection.isWhole())) await wait(FIRST_SCREEN_MS);
   await readRemaining();
   if (isBarred()) return;
   await recoverSessions(leftOpen);
@@ -81,6 +86,11 @@ export async function startApp() {
   });
   watchDevice();
   connectSessionCues();
-  useDevice.subscribe(() => useStorage.getState().saveFailed && void disk.retry());
+  // A return to the app is a good time to try again: space may be free, or the phone unlocked.
+  useDevice.subscribe(({ inFront }) => {
+    const { saveFailed, status } = useStorage.getState();
+    if (saveFailed) void disk.retry();
+    if (inFront && status === 'unreadable') void openData();
+  });
   await openData();
 }
