@@ -56,7 +56,11 @@ for (const [name, reach] of Object.entries(SCREENS)) {
       if (colorScheme === 'dark') await picture('dark');
       const { violations } = await new AxeBuilder({ page }).analyze();
       const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
-      expect.soft(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
+      expect
+        .soft(
+          serious.map(({ id, nodes }) => `${id}: ${nodes[0].target} ${nodes[0].failureSummary}`),
+        )
+        .toEqual([]);
     }
 
     await page.emulateMedia({ colorScheme: 'light' });

@@ -1,0 +1,59 @@
+import { daysFrom, shiftDay } from '@/lib/practice/days';
+import { entryOn, sessionOn } from '@/scripts/history';
+
+import {
+  act,
+  boot,
+  HOUR,
+  launch,
+  pass,
+  setOnline,
+  shows,
+  store,
+  stored,
+  TODAY,
+} from '../support/app';
+
+const lastDays = (count) => daysFrom(shiftDay(TODAY, 1 - count), count);
+const sessionsOf = (count, seconds) => ({
+  sessions: lastDays(count).map((day) => sessionOn(day, seconds)),
+});
+const entries = (count) => ({ journal: lastDays(count).map((day) => entryOn(day, 'Note')) });
+
+test.each([
+  ['first-session', 1, (count) => sessionsOf(count, 30)],
+  ['streak-7', 7, (count) => sessionsOf(count, 300)],
+  ['streak-30', 30, (count) => sessionsOf(count, 300)],
+  ['sessions-100', 100, (count) => sessionsOf(count, 30)],
+  ['journal-10', 10, entries],
+])('%s is earned at %i and not before, with game features off', async (code, needs, tablesWith) => {
+  for (const count of [needs - 1, needs]) {
+    store(tablesWith(count));
+    const { badges } = await boot();
+    expect(badges.find(code)?.reportedToNetwork).toBe(count === needs ? false : undefined);
+  }
+});
+
+test('a badge keeps its date, and stays hidden while game features are off', async () => {
+  store(sessionsOf(1, 30));
+  const app = await boot();
+  const earned = stored('badges');
+  await act(() => app.sessions.remove(app.sessions.all()[0].id));
+  jest.setSystemTime(Date.now() + 48 * HOUR);
+  await launch('boxbreath://settings');
+  expect([stored('badges'), shows('Achievements')]).toEqual([earned, false]);
+});
+
+test('reports wait for the network and are retried after a failure', async () => {
+  store({ ...sessionsOf(1, 30), settings: { gameOn: true } });
+  phone.online = false;
+  const { gameNetwork } = await boot();
+  const report = jest.spyOn(gameNetwork, 'report').mockRejectedValueOnce(new Error('Timed out'));
+  await pass(60_000);
+  expect(report).not.toHaveBeenCalled();
+
+  await setOnline(true);
+  expect(stored('badges')[0].reportedToNetwork).toBe(false);
+  await pass(60_000);
+  expect([report.mock.calls.length, stored('badges')[0].reportedToNetwork]).toEqual([2, true]);
+});

@@ -1,0 +1,134 @@
+import * as fc from 'fast-check';
+
+import { createLocalSyncBackend } from '@/lib/services/sync/local';
+import { sharedPart, supersedes } from '@/lib/sync/merge';
+import { entryOn, sessionOn } from '@/scripts/history';
+
+import { act, boot, HOUR, pass, setOnline, START, store, stored, TODAY } from '../support/app';
+
+jest.mock('@/lib/services/sync', () => ({
+  get syncBackend() {
+    return global.cloud;
+  },
+}));
+
+// Each device needs its own disk within one process; its storage is otherwise not under test here.
+async function twoDevices() {
+  const devices = [];
+  while (devices.length < 2) {
+    phone.disk = new Map();
+    jest.resetModules();
+    const app = {
+      ...require('@/stores/allData'),
+      ...require('@/stores/collections'),
+      ...require('@/stores/deviceStore'),
+      ...require('@/stores/journalStore'),
+      ...require('@/stores/sessionStore'),
+      ...require('@/stores/settingsStore'),
+    };
+    require('@/stores/listeners/cloudSync').connectCloudSync();
+    devices.push({ ...app, connect: (online) => act(() => app.useDevice.setState({ online })) });
+  }
+  return devices;
+}
+
+const contentOf = (app) =>
+  app.SYNCED.map((table) =>
+    table
+      .all()
+      .map(sharedPart)
+      .sort((a, b) => a.id.localeCompare(b.id)),
+  );
+
+beforeEach(() => (global.cloud = createLocalSyncBackend()));
+
+test('two devices converge on the latest edit, after any order of edits, deletes and outages', async () => {
+  const devices = await twoDevices();
+  const steps = fc.array(
+    fc.record({
+      device: fc.nat(1),
+      action: fc.constantFrom('write', 'write', 'delete', 'goal', 'online', 'offline', 'reset'),
+      id: fc.constantFrom('x', 'y', 'z'),
+      value: fc.integer({ min: 1, max: 4 }),
+      // Few distinct instants, in any order: ties and clocks that disagree are common.
+      clockMs: fc.nat(2),
+    }),
+    { maxLength: 30, size: 'max' },
+  );
+
+  await fc.assert(
+    fc.asyncProperty(steps, async (script) => {
+      for (const app of devices) await app.deleteAllData();
+      for (const app of devices) await act(() => app.settings.change({ cloudSyncOn: true }));
+      const latest = new Map();
+      for (const { device, action, id, value, clockMs } of script) {
+        const app = devices[device];
+        jest.setSystemTime(START + clockMs);
+        if (action === 'write') void app.journal.save(entryOn(TODAY, `text ${value}`, { id }));
+        if (action === 'delete') void app.journal.remove(id);
+        const row = app.journal.rowWithId(id);
+        if (row && (!latest.has(id) || supersedes(row, latest.get(id)))) latest.set(id, row);
+        if (action === 'goal') void app.goal.change({ dailyMinutes: value });
+        if (action === 'reset') await global.cloud.clear();
+        await (action.endsWith('line') ? app.connect(action === 'online') : pass(0));
+      }
+      for (const app of [...devices, ...devices]) await app.connect(true);
+
+      expect(contentOf(devices[0])).toEqual(contentOf(devices[1]));
+      for (const [id, row] of latest) expect(devices[0].journal.find(id)?.text).toBe(row.text);
+    }),
+  );
+});
+
+test('changes queue offline, device fields stay behind, and an emptied backend deletes nothing', async () => {
+  const session = { ...sessionOn(TODAY, 300), healthSynced: true, healthSampleId: 'sample' };
+  store({ settings: { cloudSyncOn: true }, sessions: [session] });
+  phone.online = false;
+  const app = await boot();
+  const held = async () =>
+    (await global.cloud.pull(null)).changes.filter(({ table }) => table === 'sessions');
+  expect(await held()).toEqual([]);
+
+  await setOnline(true);
+  expect(JSON.stringify(await held())).toMatch(/^(?!.*health).*"durationSec":300/);
+
+  await global.cloud.clear();
+  await setOnline(true);
+  expect([app.sessions.all(), (await held()).length]).toEqual([[session], 1]);
+});
+
+test('what arrives is validated, keeps this device’s fields, and reaches the widget', async () => {
+  const session = { ...sessionOn(TODAY, 300), healthSynced: true, healthSampleId: 'sample' };
+  store({ settings: { cloudSyncOn: true }, sessions: [session] });
+  const rows = [
+    { ...session, calmRating: 5, updatedAt: new Date(START).toISOString() },
+    sessionOn('2027-03-14', 300),
+    { ...sessionOn('2027-03-13', 300), durationSec: 'long' },
+  ];
+  await global.cloud.push(rows.map((row) => ({ table: 'sessions', row: sharedPart(row) })));
+  await boot();
+  expect(stored('sessions')).toMatchObject([
+    { calmRating: 5, healthSampleId: 'sample' },
+    { healthSynced: false },
+  ]);
+  expect(phone.disk.get('boxbreath:widget')).toContain('"2027-03-14":300');
+});
+
+test('on a tie a deletion wins, and tombstones go after 30 days', async () => {
+  const entry = entryOn(TODAY, 'Words');
+  const tombstone = { id: entry.id, updatedAt: entry.updatedAt, deleted: true };
+  expect([supersedes(tombstone, entry), supersedes(entry, tombstone)]).toEqual([true, false]);
+
+  store({ settings: { cloudSyncOn: true }, journal: [tombstone] });
+  for (const [days, count] of [
+    [29, 1],
+    [31, 0],
+  ]) {
+    jest.setSystemTime(START + days * 24 * HOUR);
+    await boot();
+    expect([stored('journal').length, (await global.cloud.pull(null)).changes.length]).toEqual([
+      count,
+      count,
+    ]);
+  }
+});

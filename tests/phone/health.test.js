@@ -1,0 +1,111 @@
+import { sessionOn } from '@/scripts/history';
+
+import {
+  act,
+  boot,
+  IS_IOS,
+  launch,
+  pass,
+  practise,
+  setAppState,
+  shows,
+  store,
+  stored,
+  tap,
+} from '../support/app';
+
+const busy = () => {
+  throw new Error('The health store is busy.');
+};
+
+async function withHealthOn() {
+  store({ sessions: [sessionOn('2027-03-01', 300)] });
+  const app = await boot();
+  await act(() => app.switchHealthSync(true));
+  return app;
+}
+
+const deleteLatest = (app) => act(() => app.sessions.remove(app.sessions.all().at(-1).id));
+
+test('only sessions recorded while it is on are written', async () => {
+  const app = await withHealthOn();
+  await practise(app, 20);
+  await practise(app, 61);
+  await act(() => app.switchHealthSync(false));
+  await practise(app, 90);
+  expect([...phone.health.samples.values()]).toMatchObject([{ seconds: 61 }]);
+  expect(stored('sessions').map((each) => each.healthSynced)).toEqual([false, true, false]);
+});
+
+test('a failed write is retried later, and a failed delete after a relaunch', async () => {
+  const app = await withHealthOn();
+  phone.health.before = busy;
+  await practise(app, 60);
+  expect([phone.health.samples.size, stored('sessions')[1].healthSynced]).toEqual([0, false]);
+  phone.health.before = () => {};
+  await pass(60_000);
+  expect([phone.health.samples.size, stored('sessions')[1].healthSynced]).toEqual([1, true]);
+
+  phone.health.before = busy;
+  await deleteLatest(app);
+  expect(phone.health.samples.size).toBe(1);
+  phone.health.before = () => {};
+  await boot();
+  expect(phone.health.samples.size).toBe(0);
+});
+
+test('a crash mid-write leaves one sample', async () => {
+  const app = await withHealthOn();
+  phone.health.after = () => 'die';
+  await practise(app, 60);
+  phone.health.after = () => {};
+  await boot();
+  expect([phone.health.samples.size, stored('sessions')[1].healthSynced]).toEqual([1, true]);
+});
+
+test('a session deleted while its write is unanswered still loses its sample', async () => {
+  const app = await withHealthOn();
+  phone.health.after = () => 'die';
+  await practise(app, 60);
+  await deleteLatest(app);
+  expect(phone.health.samples.size).toBe(1);
+  phone.health.after = () => {};
+  await boot();
+  expect(phone.health.samples.size).toBe(0);
+});
+
+test.each([
+  ['Allow access in system settings', () => (phone.answers.health = false)],
+  [/no health store/, () => (phone.health.available = false)],
+])('the switch stays off with %s', async (message, prepare) => {
+  prepare();
+  store();
+  await launch('boxbreath://settings');
+  await tap('Health sync');
+  expect([shows(message), stored('settings')[0].healthSyncOn]).toEqual([true, false]);
+});
+
+test('access withdrawn in system settings turns it off', async () => {
+  const app = await withHealthOn();
+  phone.granted.health = false;
+  await setAppState('active');
+  expect([app.settings.get().healthSyncOn, app.useHealth.getState().problem]).toEqual([
+    false,
+    'denied',
+  ]);
+});
+
+if (!IS_IOS) {
+  test('a Health Connect without mindfulness records says so', async () => {
+    const app = await withHealthOn();
+    phone.health.before = () => {
+      throw Object.assign(new Error('Unsupported'), { code: 'SDK_VERSION_ERROR' });
+    };
+    await practise(app, 60);
+    await pass(60_000);
+    expect([app.settings.get().healthSyncOn, app.useHealth.getState().problem]).toEqual([
+      false,
+      'unavailable',
+    ]);
+  });
+}

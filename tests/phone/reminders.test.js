@@ -1,0 +1,153 @@
+import {
+  act,
+  boot,
+  IS_IOS,
+  launch,
+  newProcess,
+  pass,
+  setAppState,
+  shows,
+  store,
+  stored,
+  tap,
+} from '../support/app';
+import { moveTo } from '../support/phone/reminders';
+
+const MON_TO_SAT = { kind: 'time', label: '', time: '07:30', weekdays: [1, 2, 3, 4, 5, 6] };
+const HERE = {
+  kind: 'location',
+  label: 'Office',
+  lat: 51.5,
+  lng: -0.12,
+  radiusM: 200,
+  trigger: 'enter',
+};
+
+const triggers = () => [...phone.pending.values()].map(({ trigger }) => trigger);
+const leave = () => moveTo(51.6, -0.12);
+const arrive = () => moveTo(51.5, -0.12);
+
+async function withReminders(...choices) {
+  store({ settings: { proUnlocked: true } });
+  const app = await boot();
+  for (const each of choices) await app.saveReminder(each);
+  await pass(0);
+  return app;
+}
+
+test('Monday to Saturday is 6 notifications after three relaunches, and 0 after deletion', async () => {
+  let app = await withReminders(MON_TO_SAT);
+  for (let launches = 0; launches < 3; launches += 1) app = await boot();
+  // The library counts Sunday as 1.
+  expect(triggers()).toMatchObject(
+    [2, 3, 4, 5, 6, 7].map((weekday) => ({ weekday, hour: 7, minute: 30 })),
+  );
+  const [{ id, osNotificationId }] = stored('reminders');
+  expect([...phone.pending.keys()].every((each) => each.startsWith(osNotificationId))).toBe(true);
+  expect(phone.asked).toEqual(['notifications']);
+
+  await act(() => app.reminders.remove(id));
+  expect(triggers()).toEqual([]);
+});
+
+test('an edit replaces its notifications, and the switch removes and restores them', async () => {
+  const app = await withReminders(MON_TO_SAT);
+  const current = () => app.reminders.all()[0];
+  await act(() => app.saveReminder({ ...MON_TO_SAT, time: '21:05', weekdays: [0] }, current()));
+  expect(triggers()).toMatchObject([{ weekday: 1, hour: 21, minute: 5 }]);
+  await act(() => app.switchReminder(current(), false));
+  expect([triggers(), current().osNotificationId]).toEqual([[], null]);
+  await act(() => app.switchReminder(current(), true));
+  expect(triggers()).toHaveLength(1);
+});
+
+test('launch cancels orphans and completes a half-scheduled reminder', async () => {
+  await withReminders(MON_TO_SAT);
+  const whole = [...phone.pending.keys()];
+  phone.pending.delete(whole[3]);
+  for (const identifier of ['gone@1/3', 'stray']) phone.pending.set(identifier, { identifier });
+  await boot();
+  expect([...phone.pending.keys()].sort()).toEqual(whole);
+});
+
+test('past iOS’s 64 pending, a reminder is refused with the reason', async () => {
+  const app = await withReminders(...Array(10).fill(MON_TO_SAT));
+  const refusal = await app.saveReminder(MON_TO_SAT);
+  await pass(0);
+  expect(refusal).toEqual(IS_IOS ? expect.stringMatching(/at most 64.*would make 66/) : null);
+  expect([app.reminders.all().length, phone.pending.size]).toEqual(IS_IOS ? [10, 60] : [11, 66]);
+});
+
+test('refused permission shows inactive reminders and the banner, until it is granted in settings', async () => {
+  phone.answers.notifications = false;
+  await withReminders(MON_TO_SAT);
+  await launch('boxbreath://settings');
+  await tap('Goals & reminders');
+  const state = () => [shows(/Notifications are off/), shows(/^Inactive/), phone.pending.size];
+  expect([...state(), stored('reminders')[0].enabled]).toEqual([true, true, 0, false]);
+
+  for (const granted of [true, false]) {
+    await setAppState('background');
+    phone.granted.notifications = granted;
+    await setAppState('active');
+    expect(state()).toEqual(granted ? [false, false, 6] : [true, true, 0]);
+  }
+});
+
+test('being at the place when it is registered notifies no one; arriving does, with the app closed', async () => {
+  await withReminders(HERE);
+  await boot();
+  expect(phone.regions.list).toMatchObject([{ latitude: 51.5, longitude: -0.12, radius: 200 }]);
+  await newProcess();
+  await leave();
+  expect(phone.delivered).toEqual([]);
+  await arrive();
+  await boot();
+  expect(phone.delivered).toMatchObject([{ content: { title: 'Office' } }]);
+});
+
+test('a leave reminder set from elsewhere waits for a real departure', async () => {
+  await leave();
+  await withReminders({ ...HERE, trigger: 'exit' });
+  await arrive();
+  expect(phone.delivered).toEqual([]);
+  await leave();
+  expect(phone.delivered).toHaveLength(1);
+});
+
+test('"while in use" is not enough, and losing "always" stops the monitoring', async () => {
+  phone.answers.alwaysLocation = false;
+  await withReminders(HERE);
+  expect([stored('reminders')[0].enabled, phone.regions]).toEqual([false, null]);
+  for (const granted of [true, false]) {
+    phone.granted.alwaysLocation = granted;
+    await setAppState('active');
+    expect(phone.regions?.list.length).toBe(granted ? 1 : undefined);
+  }
+});
+
+test('an eleventh place is refused, and deleting the last stops the monitoring', async () => {
+  const app = await withReminders(...Array(10).fill(HERE));
+  expect(await app.saveReminder(HERE)).toMatch(/at most 10 location reminders/);
+  expect(phone.regions.list).toHaveLength(10);
+  await act(() => app.reminders.all().forEach(({ id }) => app.reminders.remove(id)));
+  expect([phone.regions, phone.disk.has('boxbreath:geofences')]).toEqual([null, false]);
+});
+
+test('the current place fills the form', async () => {
+  await withReminders();
+  await launch('boxbreath://settings');
+  for (const name of [
+    'Goals & reminders',
+    'New reminder',
+    'At a place',
+    'Use my current location',
+    'Leave',
+    'Save',
+  ]) {
+    await tap(name);
+  }
+  expect(stored('reminders')).toMatchObject([
+    { enabled: true, lat: 51.5, lng: -0.12, trigger: 'exit' },
+  ]);
+});

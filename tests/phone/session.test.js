@@ -1,0 +1,205 @@
+import { CLASSIC } from '@/lib/breathing/patterns';
+
+import {
+  act,
+  boot,
+  HOUR,
+  IS_IOS,
+  isOn,
+  launch,
+  pass,
+  setAppState,
+  shows,
+  START,
+  startSession,
+  store,
+  stored,
+  tap,
+  textOf,
+} from '../support/app';
+import { emit } from '../support/phone/state';
+
+async function running(tables) {
+  store(tables);
+  const app = await boot();
+  app.openSession();
+  await act(app.runSession);
+  return app;
+}
+
+const live = (app) => app.useLiveSession.getState().live;
+const music = () => phone.audio.sounds.find((sound) => sound.isLooping);
+
+describe('however it ends, a session is recorded exactly once', () => {
+  test.each([
+    ['at its end', () => pass(400_000), 304],
+    ['by two taps on Stop', (app) => act(() => [app.stopSession(), app.stopSession()]), 45],
+    ['by feeling unwell', (app) => act(app.stopUnwell), 45],
+    ['by a long pause', (app) => act(app.pauseSession, HOUR), 45],
+    ['by a kill', () => {}, 44],
+    ['by a kill in the background', () => setAppState('background'), 45],
+  ])('%s', async (_how, end, durationSec) => {
+    const app = await running();
+    await pass(45_500);
+    await end(app);
+    await boot();
+    await boot();
+    expect(stored('sessions')).toMatchObject([{ durationSec, completed: durationSec === 304 }]);
+    expect(stored('checkpoints')).toEqual([]);
+  });
+});
+
+test.each([
+  [29_999, 0],
+  [30_000, 1],
+])('a kill after %i ms leaves %i sessions, and says so', async (ms, count) => {
+  await running();
+  await pass(ms);
+  await launch();
+  expect(stored('sessions')).toHaveLength(count);
+  expect(shows(/interrupted. Its 0:30 of practice is saved/)).toBe(count === 1);
+});
+
+test('leaving the app pauses all of it, and it resumes mid-phase without the paused time', async () => {
+  const app = await running();
+  await pass(33_500);
+  expect([phone.awake, music().shouldPlay]).toEqual([true, true]);
+
+  await setAppState('inactive');
+  await pass(600_000);
+  await setAppState('active');
+  expect([live(app).status, phone.awake, music().shouldPlay]).toEqual(['paused', false, false]);
+
+  await act(app.runSession, 2499);
+  expect([live(app).moment.phase, phone.haptics.length, music().shouldPlay]).toEqual([
+    'inhale',
+    9,
+    true,
+  ]);
+  await pass(1);
+  expect([live(app).moment.phase, phone.haptics.length]).toEqual(['hold1', 10]);
+
+  await act(app.stopSession);
+  const [{ startedAt, endedAt }] = stored('sessions');
+  expect(Date.parse(endedAt) - Date.parse(startedAt)).toBe(36_000);
+  expect(phone.awake).toBe(false);
+});
+
+test('changing the phone’s clock changes nothing', async () => {
+  await running();
+  await pass(10_000);
+  jest.setSystemTime(START - 72 * HOUR);
+  await pass(100_000);
+  jest.setSystemTime(START + 72 * HOUR);
+  await pass(194_000);
+  expect(stored('sessions')).toMatchObject([{ day: '2027-03-15', durationSec: 304 }]);
+  expect(phone.haptics).toHaveLength(76);
+});
+
+test('a session belongs to the day on which it started, wherever the phone goes', async () => {
+  jest.setSystemTime(new Date(2027, 2, 15, 23, 58));
+  await running();
+  await pass(304_000);
+  setTimeZone('Asia/Tokyo');
+  expect((await boot()).practiceDays()).toEqual({ '2027-03-15': 304 });
+});
+
+test('inhale, hold and exhale feel different', async () => {
+  await running();
+  await pass(12_000);
+  expect(phone.haptics.map(({ style }) => style)).toEqual(['medium', 'soft', 'success', 'soft']);
+});
+
+test.each([[{ settings: { hapticsOn: false } }], [{ patterns: [{ ...CLASSIC, haptics: false }] }]])(
+  'either switch silences the haptics',
+  async (tables) => {
+    await running(tables);
+    await pass(12_000);
+    expect([phone.haptics, phone.spoken.length]).toEqual([[], 4]);
+  },
+);
+
+test('the music mixes with other apps, and fades out at the end', async () => {
+  await running();
+  await pass(305_500);
+  expect(phone.audio.mode).toMatchObject({
+    interruptionModeIOS: 0,
+    interruptionModeAndroid: 2,
+    shouldDuckAndroid: true,
+  });
+  expect(phone.audio.sounds).toHaveLength(1);
+  expect(music().shouldPlay).toBe(true);
+  expect(music().volume).toBeCloseTo(0.125, 1);
+  await pass(2000);
+  expect(music().loaded).toBe(false);
+});
+
+test('with tones and settling in, the first cue waits three seconds and a chime ends it', async () => {
+  await running({
+    settings: { phaseTonesOn: true, settleInOn: true },
+    patterns: [{ ...CLASSIC, endMode: 'cycles', endValue: 2, trackId: null }],
+  });
+  await pass(2999);
+  expect([phone.haptics, phone.spoken]).toEqual([[], []]);
+  await pass(32_001);
+  expect(phone.audio.sounds.map(({ replays }) => replays)).toEqual([2, 4, 2, 1]);
+  expect(stored('sessions')).toMatchObject([
+    { durationSec: 32, startedAt: new Date(START + 3100).toISOString() },
+  ]);
+});
+
+test('without settling in, the first tone still sounds', async () => {
+  await running({ settings: { phaseTonesOn: true } });
+  await pass(100);
+  expect(phone.audio.sounds.filter(({ replays }) => replays === 1)).toHaveLength(1);
+});
+
+test.each([true, 'hangs'])(
+  'audio that is broken (%s) neither stops nor delays it',
+  async (broken) => {
+    phone.audio.broken = broken;
+    await running({ settings: { phaseTonesOn: true } });
+    await pass(304_000);
+    expect(phone.haptics.at(-1).at - phone.haptics[0].at).toBe(300_000);
+    expect(stored('sessions')).toMatchObject([{ completed: true }]);
+  },
+);
+
+test('"Feeling unwell? Stop" ends it at once and shows the safety notice', async () => {
+  store();
+  await launch();
+  await startSession();
+  await pass(40_000);
+  await tap('Feeling unwell? Stop');
+  expect([shows('Stop if you feel dizzy or unwell'), music().loaded]).toEqual([true, false]);
+  await tap('safety-accept');
+  expect(isOn('home-start')).toBe(true);
+});
+
+if (!IS_IOS) {
+  test('Back pauses, Back again stops and records, and a rating is kept without Save', async () => {
+    store();
+    await launch();
+    await startSession();
+    await pass(40_000);
+    const back = () =>
+      act(() => [...phone.listeners.get('hardwareBackPress')].reverse().some((handle) => handle()));
+    await back();
+    expect(textOf('session-time')).toBe('Paused · 4:24 left');
+    await back();
+    await tap('4 of 5');
+    await back();
+    expect(isOn('home-start')).toBe(true);
+    expect(stored('sessions')).toMatchObject([{ durationSec: 40, calmRating: 4 }]);
+  });
+
+  test('the notification shade pauses, and a night of deep sleep closes the pause', async () => {
+    const app = await running();
+    await pass(40_000);
+    await act(() => emit('blur'));
+    expect(live(app).status).toBe('paused');
+    jest.setSystemTime(Date.now() + 8 * HOUR);
+    await act(() => emit('focus'));
+    expect(stored('sessions')).toMatchObject([{ durationSec: 40 }]);
+  });
+}

@@ -1,0 +1,62 @@
+import { execFileSync } from 'node:child_process';
+import { cssToReactNativeRuntime } from 'react-native-css-interop/dist/css-to-rn';
+
+import { PALETTES } from '@/lib/theme/palette';
+
+import { act, IS_IOS, launch, screen, store, tap } from '../support/app';
+
+/** The style sheet as Metro builds it for a phone, where it is data and not CSS. */
+function compiledStyles() {
+  const css = execFileSync(
+    process.execPath,
+    [require.resolve('tailwindcss/lib/cli'), '-i', 'global.css'],
+    {
+      env: { ...process.env, NATIVEWIND_OS: IS_IOS ? 'ios' : 'android' },
+      stdio: 'pipe',
+    },
+  );
+  const { cssToReactNativeRuntimeOptions } = require('nativewind/dist/metro/common');
+  return cssToReactNativeRuntime(css, { ...cssToReactNativeRuntimeOptions, inlineRem: 16 });
+}
+
+test('class names become native styles, in light and dark', async () => {
+  const styles = compiledStyles();
+  store();
+  await launch(null, 100, () => {
+    require('react-native-css-interop/dist/runtime/components');
+    require('react-native-css-interop/dist/runtime/native/styles').injectData(styles);
+  });
+  const logs = ['log', 'warn', 'error'].map((level) => jest.spyOn(console, level));
+  const styleOf = (testID) =>
+    require('react-native').StyleSheet.flatten(screen().getByTestId(testID).props.style);
+  expect(styleOf('home-start')).toMatchObject({
+    backgroundColor: PALETTES.light.primary,
+    minHeight: 56,
+  });
+  expect(styleOf('home-streak')).toMatchObject({ color: PALETTES.light.foreground, fontSize: 18 });
+
+  const {
+    systemColorScheme,
+  } = require('react-native-css-interop/dist/runtime/native/appearance-observables');
+  await act(() => systemColorScheme.set('dark'));
+  expect(styleOf('home-streak').color).toBe(PALETTES.dark.foreground);
+
+  // NativeWind logs a warning when a change of classes makes it remount a component.
+  const tour = [
+    'Stats',
+    'Month',
+    'Journal',
+    'Tired',
+    'Settings',
+    'Phase tones',
+    '75%',
+    'Delete all data',
+    'Cancel',
+    'Home',
+    'home-start',
+    'session-pause',
+    'session-stop',
+  ];
+  for (const name of tour) await act(undefined, 50).then(() => tap(name));
+  expect(logs.flatMap((log) => log.mock.calls)).toEqual([]);
+});

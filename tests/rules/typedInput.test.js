@@ -1,0 +1,149 @@
+import * as fc from 'fast-check';
+
+import { copyName } from '@/lib/breathing/patternForm';
+import { coordinatesText, readCoordinates } from '@/lib/reminders/coordinates';
+import { readTime } from '@/lib/reminders/time';
+import { LIMITS } from '@/types/limits';
+import { routeOfLink } from '@/utils/links';
+import { readLine, readNumber, readText } from '@/utils/typed';
+
+describe('numbers', () => {
+  test.each(['1.5', '1,5', ' 1,50 ', '+1.5', '１．５', '١٫٥', '۱٫۵', '१.५', '\u200f1,5\u00a0'])(
+    '%j is 1.5',
+    (text) => expect(readNumber(text, LIMITS.secondsPerCount)).toEqual({ value: 1.5 }),
+  );
+
+  test.each(['1000', '1,000', '1.000', '1 000', '1\u202f000', '1000.0'])(
+    '%j is a thousand metres',
+    (text) => expect(readNumber(text, LIMITS.radiusM)).toEqual({ value: 1000 }),
+  );
+
+  test.each([
+    '',
+    ' ',
+    '0',
+    '121',
+    '-5',
+    '2,5',
+    '1 2',
+    '1e1',
+    '0x10',
+    'five',
+    '5 min',
+    '1,000',
+    '5²',
+  ])('%j is refused with the range', (text) =>
+    expect(readNumber(text, LIMITS.dailyMinutes)).toEqual({
+      error: 'Enter a whole number from 1 to 120.',
+    }),
+  );
+
+  test('any locale’s way of writing a legal pace reads back as that pace', () => {
+    const locales = [
+      'en',
+      'de',
+      'fr',
+      'ar-EG',
+      'fa',
+      'bn',
+      'my',
+      'mr',
+      'th-u-nu-thai',
+      'ja-u-nu-fullwide',
+    ];
+    fc.assert(
+      fc.property(
+        fc.integer({ min: 50, max: 300 }),
+        fc.constantFrom(...locales),
+        (hundredths, locale) => {
+          const value = hundredths / 100;
+          expect(readNumber(value.toLocaleString(locale), LIMITS.secondsPerCount)).toEqual({
+            value,
+          });
+        },
+      ),
+    );
+  });
+});
+
+test('text is measured in characters, and refused whole past its limit', () => {
+  expect(readText('🙂'.repeat(5000), LIMITS.journalLength).value).toHaveLength(10_000);
+  expect(readText('x'.repeat(5001), LIMITS.journalLength).error).toBe(
+    'Use at most 5000 characters. This has 5001.',
+  );
+  expect(readText(' \n ', LIMITS.journalLength).error).toBe('Enter 1 to 5000 characters.');
+  expect(readLine('  Deep \n sleep ', LIMITS.nameLength)).toEqual({ value: 'Deep sleep' });
+  expect(copyName('🙂'.repeat(40))).toBe(`${'🙂'.repeat(35)} copy`);
+});
+
+test.each([
+  ['7:30', '07:30'],
+  [' 07.30 ', '07:30'],
+  ['730', '07:30'],
+  ['0730', '07:30'],
+  ['19h30', '19:30'],
+  ['7', '07:00'],
+  ['7:30 PM', '19:30'],
+  ['12 a.m.', '00:00'],
+  ['12pm', '12:00'],
+  ['٧:٣٠', '07:30'],
+  ['24:00', undefined],
+  ['7:60', undefined],
+  ['13 pm', undefined],
+  ['7:3', undefined],
+  ['', undefined],
+])('the time %j is %s', (text, time) => expect(readTime(text).value).toBe(time));
+
+describe('coordinates', () => {
+  test.each([
+    '-33.8568, 151.2153',
+    ' (-33.8568,151.2153) ',
+    '−33,8568 151,2153',
+    '-33,8568, 151,2153',
+    '-33,8568,151,2153',
+    '-33,8568; 151,2153',
+    '33.8568° s, 151.2153° e',
+    '151.2153E 33.8568S',
+    'S 33.8568 E 151.2153',
+    '33°51\'24.48"S 151°12\'55.08"E',
+    '33º 51′ 24,48″ S, 151º 12′ 55,08″ E',
+    'geo:-33.8568,151.2153?z=17',
+    'https://www.google.com/maps/place/X/@-33.9,151.1,17z/data=!3d-33.8568!4d151.2153',
+    'https://maps.apple.com/?ll=-33.8568%2C151.2153&q=Pin',
+    'https://www.openstreetmap.org/#map=17/-33.8568/151.2153',
+  ])('%s', (text) =>
+    expect(readCoordinates(text)).toEqual({ value: { lat: -33.8568, lng: 151.2153 } }),
+  );
+
+  test.each([
+    ['48,85', /latitude and longitude/],
+    ['Paris', /latitude and longitude/],
+    ['10 N, 20 S', /latitude and longitude/],
+    ["10°75' N, 20° E", /latitude and longitude/],
+    ['91, 0', /Latitude goes/],
+    ['0, 181', /Longitude goes/],
+    ['https://maps.app.goo.gl/abc123', /link holds no coordinates/],
+  ])('%s is refused', (text, message) => expect(readCoordinates(text).error).toMatch(message));
+
+  test('a saved place reads back unchanged', () => {
+    const angle = (limit) =>
+      fc.integer({ min: -limit * 1e6, max: limit * 1e6 }).map((micro) => micro / 1e6);
+    fc.assert(
+      fc.property(fc.record({ lat: angle(90), lng: angle(180) }), ({ lat, lng }) => {
+        expect(readCoordinates(coordinatesText({ lat, lng })).value).toEqual({ lat, lng });
+      }),
+    );
+  });
+});
+
+test.each([
+  ['boxbreath://session', '/session'],
+  ['boxbreath:///session/', '/session'],
+  ['BoxBreath://SESSION?pattern=%', '/session'],
+  ['/stats', '/stats'],
+  ['boxbreath://', '/'],
+  ['boxbreath://session/extra', '/'],
+  ['boxbreath://%E0%A4%A', '/'],
+  ['boxbreath://summary', '/'],
+  ['', '/'],
+])('the link %j opens %s', (link, route) => expect(routeOfLink(link)).toBe(route));

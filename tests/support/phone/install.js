@@ -1,0 +1,62 @@
+// Stand-ins for the native side of each library, written from its source. They share `phone`.
+import { kill, resetTimers, START } from '../app';
+import { newPhone } from './state';
+
+jest.mock('@react-native-async-storage/async-storage', () => require('./storage').asyncStorage());
+jest.mock('expo-file-system', () => require('./storage').fileSystem());
+jest.mock('expo-notifications', () => require('./reminders').notifications());
+jest.mock('expo-location', () => require('./reminders').location());
+jest.mock('expo-task-manager', () => require('./reminders').taskManager());
+jest.mock('@kingstinct/react-native-healthkit', () => require('./health').healthKit());
+jest.mock('react-native-health-connect', () => require('./health').healthConnect());
+jest.mock('expo-haptics', () => require('./senses').haptics());
+jest.mock('expo-keep-awake', () => require('./senses').keepAwake());
+jest.mock('expo-av', () => require('./senses').av());
+jest.mock('../../../node_modules/@use-voltra/ios-client/build/commonjs/VoltraModule.js', () =>
+  require('./widgets').nativeVoltra(),
+);
+jest.mock('react-native-android-widget/lib/commonjs/AndroidWidget', () =>
+  require('./widgets').nativeAndroidWidget(),
+);
+jest.mock('react-native-android-widget/src/AndroidWidget', () =>
+  require('./widgets').nativeAndroidWidget(),
+);
+
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-sharing', () => ({
+  shareAsync: async (uri) => void global.phone.shared.push(global.phone.files.get(uri)),
+}));
+jest.mock('@react-native-community/netinfo', () => ({
+  configure: (options) => (global.phone.netInfoOptions = options),
+  addEventListener(listener) {
+    listener({ isConnected: global.phone.online });
+    return require('./state').listen('connection', listener).remove;
+  },
+}));
+jest.mock('expo-linking', () => ({
+  createURL: (path) => `boxbreath://${path}`,
+  getLinkingURL: () => global.phone.launchLink,
+  addEventListener: (event, listener) => require('./state').listen(event, listener),
+}));
+jest.mock('expo-splash-screen', () => ({
+  preventAutoHideAsync: async () => true,
+  setOptions() {},
+  hide() {},
+}));
+jest.mock('@react-native-community/datetimepicker', () => () => null);
+jest.mock('expo-font', () => ({ isLoaded: () => true }));
+
+// The motion itself is tested in the browser.
+jest.mock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
+
+process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
+process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
+
+beforeEach(() => {
+  global.phone = newPhone();
+  resetTimers(START);
+});
+afterEach(() => kill());

@@ -1,0 +1,5 @@
+import * as fc from 'fast-check';
+
+fc.configureGlobal({ seed: Number(process.env.SEED ?? 20_270_106) });
+
+beforeEach(() => setTimeZone('Europe/Paris'));
