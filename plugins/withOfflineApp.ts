@@ -10,7 +10,7 @@ import {
 } from 'expo/config-plugins';
 
 /** AsyncStorage's default of 6 MB would be full within ten years of daily use. */
-export const ANDROID_STORAGE_MB = 256;
+const ANDROID_STORAGE_MB = 256;
 
 const withRoomForHistory: ConfigPlugin = (config) =>
   withGradleProperties(config, (mod) => {

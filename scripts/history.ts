@@ -6,7 +6,7 @@ import { encode, PAGE_CHARACTERS, pageKey } from '@/lib/storage/format';
 import { MOODS, type Day, type JournalEntry, type Session } from '@/types/records';
 
 /** A repeatable sequence from 0 to 1 (Park and Miller's generator). */
-export function seededRandom(seed: number) {
+function seededRandom(seed: number) {
   let state = seed;
   return () => (state = (state * 48_271) % 2_147_483_647) / 2_147_483_647;
 }
@@ -50,7 +50,7 @@ export function yearsOfPractice(years: number, seed: number, today = dayOf(Date.
   return { sessions, journal };
 }
 
-export const ACCEPTED_SETTINGS = {
+const ACCEPTED_SETTINGS = {
   id: 'settings',
   updatedAt: '2026-01-01T00:00:00.000Z',
   disclaimerAcceptedAt: '2026-01-01T00:00:00.000Z',
@@ -66,7 +66,7 @@ export const ACCEPTED_SETTINGS = {
   defaultPatternId: CLASSIC.id,
 };
 
-export type Tables = { settings?: object } & Partial<
+type Tables = { settings?: object } & Partial<
   Record<'sessions' | 'journal' | 'patterns' | 'reminders' | 'goal', object[]>
 >;
 

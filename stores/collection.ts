@@ -9,7 +9,7 @@ import { wait } from '@/utils/async';
 
 import { disk } from './storageStore';
 
-export type Unstamped<T> = T extends unknown ? Omit<T, 'updatedAt'> : never;
+type Unstamped<T> = T extends unknown ? Omit<T, 'updatedAt'> : never;
 
 /**
  * A zustand store that writes through to a table. A change shows at once; the promise it returns
@@ -95,8 +95,6 @@ export function createCollection<T extends Row>(name: string, recordSchema: Sche
     },
   };
 }
-
-export type Collection<T extends Row> = ReturnType<typeof createCollection<T>>;
 
 /** A collection of one record, which has a default until it is first changed. */
 export function createSingleton<T extends Row>(name: string, schema: Schema<T>, initial: T) {

@@ -6,7 +6,7 @@ import type { BillingResult } from '@/lib/services/billing/types';
 import { useDevice } from './deviceStore';
 import { settings } from './settingsStore';
 
-export const BILLING_TIMEOUT_MS = 15_000;
+const BILLING_TIMEOUT_MS = 15_000;
 
 export const billing = createLocalBilling(() => settings.get().proUnlocked);
 
@@ -15,12 +15,14 @@ export type UnlockAttempt = BillingResult | { outcome: 'working' | 'timedOut' };
 export const useUnlock = create<{ attempt: UnlockAttempt | null }>(() => ({ attempt: null }));
 
 /** Only a success changes the cached status, so Pro goes on working offline. */
+function cacheUnlock() {
+  if (!settings.get().proUnlocked) void settings.change({ proUnlocked: true });
+}
+
 async function ask(action: 'purchase' | 'restore'): Promise<BillingResult> {
   if (!useDevice.getState().online) return { outcome: 'unreachable' };
   const result = await billing[action]().catch((): BillingResult => ({ outcome: 'unreachable' }));
-  if (result.outcome === 'unlocked' && !settings.get().proUnlocked) {
-    void settings.change({ proUnlocked: true });
-  }
+  if (result.outcome === 'unlocked') cacheUnlock();
   return result;
 }
 
@@ -41,4 +43,8 @@ export function forgetAttempt() {
   if (useUnlock.getState().attempt?.outcome !== 'working') useUnlock.setState({ attempt: null });
 }
 
-export const restoreQuietly = () => ask('restore');
+/** At launch, with no message whatever the answer. */
+export async function restoreQuietly() {
+  const { outcome } = await ask('restore');
+  if (outcome === 'unreachable' && (await billing.getStatus().catch(() => false))) cacheUnlock();
+}

@@ -18,7 +18,7 @@ export const patternFormOf = (pattern: Pattern) => ({
   haptics: pattern.haptics,
 });
 
-export type PatternForm = ReturnType<typeof patternFormOf>;
+type PatternForm = ReturnType<typeof patternFormOf>;
 
 const rhythmFields = (form: PatternForm) => ({
   inhale: readNumber(form.inhale, LIMITS.inhale),

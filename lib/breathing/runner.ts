@@ -2,7 +2,7 @@ import { momentAt, nextChangeMs, type Moment, type Timeline } from './timeline';
 
 /** A cue later than this would mislead, so it is dropped. Half of the shortest phase. */
 export const CUE_GRACE_MS = 250;
-export const LONGEST_PAUSE_MS = 30 * 60_000;
+const LONGEST_PAUSE_MS = 30 * 60_000;
 export const SETTLE_IN_MS = 3000;
 
 export interface Clock {

@@ -3,7 +3,7 @@ import { BADGE_CODES, type BadgeCode, type Day } from '@/types/records';
 import { periodOf } from './periods';
 import type { SecondsByDay } from './streak';
 
-export interface Tally {
+interface Tally {
   sessions: number;
   longestStreak: number;
   journalEntries: number;

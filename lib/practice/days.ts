@@ -19,7 +19,7 @@ export const shiftDay = (day: Day, by: number): Day =>
 export const daysFrom = (first: Day, count: number): Day[] =>
   Array.from({ length: count }, (_, index) => shiftDay(first, index));
 
-export const WEEKDAY_NAMES = [
+const WEEKDAY_NAMES = [
   'Sunday',
   'Monday',
   'Tuesday',

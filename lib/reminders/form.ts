@@ -25,7 +25,7 @@ export function reminderFormOf(reminder: Reminder | undefined) {
   };
 }
 
-export type ReminderForm = ReturnType<typeof reminderFormOf>;
+type ReminderForm = ReturnType<typeof reminderFormOf>;
 
 export function readReminderForm(form: ReminderForm): {
   value?: ReminderChoices;

@@ -5,7 +5,7 @@ import { localTimeText } from '@/utils/words';
 import { coordinatesText } from './coordinates';
 import { timeAsDate } from './time';
 
-export const MOST_LOCATION_REMINDERS = 10;
+const MOST_LOCATION_REMINDERS = 10;
 
 export interface ReminderPermissions {
   notifications: boolean;

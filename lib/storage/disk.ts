@@ -4,7 +4,7 @@ import { createQueue } from '@/utils/async';
 
 import { ASIDE_PREFIX, isOurKey } from './format';
 
-export interface DiskEvents {
+interface DiskEvents {
   /** Whether any write is waiting for a retry. */
   onBacklog(hasBacklog: boolean): void;
   onSetAside(): void;

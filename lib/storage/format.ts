@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /** At three bytes a character, the worst case, a full page is still under 50 KB. */
 export const PAGE_CHARACTERS = 16_000;
@@ -22,7 +22,7 @@ export function pagesAmong(keys: readonly string[], table: string): number[] {
 export const encode = (records: readonly object[]) =>
   `{"v":${FORMAT_VERSION},"records":[\n${records.map((each) => JSON.stringify(each)).join(',\n')}\n]}`;
 
-export interface Decoded<T> {
+interface Decoded<T> {
   state: 'whole' | 'damaged' | 'newer';
   records: T[];
 }

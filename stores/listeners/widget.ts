@@ -10,7 +10,7 @@ import { goal, settings } from '../settingsStore';
 import { follow } from './follow';
 
 /** Null for a first-launch app, which stores nothing. */
-export function currentSnapshot(): Snapshot | null {
+function currentSnapshot(): Snapshot | null {
   if (settings.get().disclaimerAcceptedAt === null && sessions.all().length === 0) return null;
   const { today } = useDevice.getState();
   return snapshotOf(today, practiceDays(), goal.get().dailyMinutes, defaultPattern());
