@@ -5,13 +5,18 @@ import { showNotice, useNotice } from '@/stores/noticeStore';
 import type { JournalEntry } from '@/types/records';
 
 const KEEP_EVERY_MS = 400;
+/** Twenty times an entry's limit. A huge paste stored whole could make its page unreadable on Android. */
+const LONGEST_DRAFT = 100_000;
+const KEPT_IN_PART = `The first ${LONGEST_DRAFT} characters are kept as a draft in the Journal.`;
 const KEPT = 'What you wrote is kept as a draft in the Journal.';
 
 const isWorthKeeping = (entry: JournalEntry) =>
   entry.text.trim() !== '' && !hasSameContent(entry, journal.find(entry.id));
 
 const keep = (entry: JournalEntry) =>
-  void (isWorthKeeping(entry) ? drafts.save(entry) : drafts.purge([entry.id]));
+  void (isWorthKeeping(entry)
+    ? drafts.save({ ...entry, text: entry.text.slice(0, LONGEST_DRAFT) })
+    : drafts.purge([entry.id]));
 
 /** The entry being edited. It is stored as a draft while typed, so no way of leaving loses it. */
 export function useDraft(initial: JournalEntry) {
@@ -26,7 +31,8 @@ export function useDraft(initial: JournalEntry) {
       clearTimeout(timer.current);
       if (!latest.current) return;
       keep(latest.current);
-      if (isWorthKeeping(latest.current)) showNotice(KEPT);
+      if (!isWorthKeeping(latest.current)) return;
+      showNotice(latest.current.text.length > LONGEST_DRAFT ? KEPT_IN_PART : KEPT);
     };
   }, []);
 

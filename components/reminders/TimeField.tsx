@@ -1,5 +1,7 @@
-import DateTimePicker, { type DateTimePickerEvent } from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+  type DateTimePickerEvent,
+} from '@react-native-community/datetimepicker';
 import { Platform } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -15,32 +17,26 @@ export interface TimeFieldProps {
 
 /** The system's own picker: a wheel in the page on iOS, a dialog on Android. */
 export function TimeField({ value, onChange }: TimeFieldProps) {
-  const isDialog = Platform.OS === 'android';
-  const [isOpen, setOpen] = useState(false);
-  const date = timeAsDate(value);
-
-  function picked({ type }: DateTimePickerEvent, at?: Date) {
-    setOpen(false);
-    if (type === 'set' && at) onChange(timeOfDay(at.getHours(), at.getMinutes()));
-  }
+  const picker = {
+    mode: 'time' as const,
+    value: timeAsDate(value),
+    onChange({ type }: DateTimePickerEvent, at?: Date) {
+      if (type === 'set' && at) onChange(timeOfDay(at.getHours(), at.getMinutes()));
+    },
+  };
 
   return (
     <Labelled label="Time">
-      {isDialog && (
+      {Platform.OS === 'android' ? (
+        // Opened by a call: as a component, the dialog starts over at every render.
         <Button
           look="outline"
           icon="clock"
-          label={localTimeText(date)}
-          onPress={() => setOpen(true)}
+          label={localTimeText(picker.value)}
+          onPress={() => DateTimePickerAndroid.open(picker)}
         />
-      )}
-      {(isOpen || !isDialog) && (
-        <DateTimePicker
-          mode="time"
-          display={isDialog ? 'default' : 'spinner'}
-          value={date}
-          onChange={picked}
-        />
+      ) : (
+        <DateTimePicker display="spinner" {...picker} />
       )}
     </Labelled>
   );

@@ -14,7 +14,7 @@ export const Banner = ({ text, problem, action }: Props) => (
     role={problem ? 'alert' : 'status'}
     className={`flex-row flex-wrap items-center justify-end rounded-xl ${problem ? 'bg-dangerTint' : 'bg-tint'}`}
   >
-    <Text className="shrink grow basis-40 px-4 py-3 text-sm">{text}</Text>
+    <Text className="shrink grow basis-[10rem] px-4 py-3 text-sm">{text}</Text>
     {action && <Button look="quiet" {...action} />}
   </View>
 );

@@ -62,15 +62,17 @@ export function Row({ onPress, aside, chosen, chevron = !aside, ...words }: RowP
 
 interface SwitchProps {
   label: string;
+  hint?: string;
   on: boolean;
   onChange(on: boolean): void;
   className?: string;
   children?: ReactNode;
 }
 
-export const Switch = ({ label, on, onChange, className, children }: SwitchProps) => (
+export const Switch = ({ label, hint, on, onChange, className, children }: SwitchProps) => (
   <SwitchPrimitive.Root
     aria-label={label}
+    accessibilityHint={hint}
     checked={on}
     onCheckedChange={onChange}
     className={twMerge('min-h-12 flex-row items-center px-2 active:opacity-70', className)}
@@ -87,7 +89,7 @@ export const SwitchRow = ({
   onChange,
   ...words
 }: Words & Pick<SwitchProps, 'on' | 'onChange'>) => (
-  <Switch label={words.title} on={on} onChange={onChange} className={ROW}>
+  <Switch label={words.title} hint={words.detail} on={on} onChange={onChange} className={ROW}>
     <RowWords {...words} />
   </Switch>
 );

@@ -54,7 +54,7 @@ export const goToTab = (page, name) => page.getByRole('tab', { name }).click();
 
 /** Stops the page's clock, so that only `page.clock.runFor` moves it. */
 export const holdClock = async (page) =>
-  page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+  page.clock.pauseAt((await page.evaluate(() => Date.now())) + 20_000);
 
 /** Taps Start, and returns at the session's first instant with the clock held. */
 export async function startSession(page) {

@@ -100,6 +100,16 @@ export const SCREENS = {
   unlock: at('/unlock', {}, 'One unlock'),
   'stats-empty': at('/stats', {}, 'No sessions yet'),
   stats: at('/stats', FULL, 'History'),
+  'stats-month': async (page) => {
+    await open(page, FULL, '/stats');
+    await page.getByRole('radio', { name: 'Month' }).click();
+  },
+  'save-failed': async (page) => {
+    await open(page, FULL, '/settings');
+    await page.evaluate(() => (Storage.prototype.setItem = null));
+    await page.getByRole('switch', { name: 'Haptics' }).click();
+    await shown(page, 'Could not save').waitFor();
+  },
   'journal-empty': at('/journal', {}, 'No entries yet'),
   journal: at('/journal', FULL, 'Window open'),
   entry: at(`/entry?id=${FULL.journal[1].id}`, FULL, 'Edit entry'),

@@ -10,7 +10,6 @@ import {
   newProcess,
   pass,
   practise,
-  screen,
   setOnline,
   shows,
   startSession,
@@ -176,8 +175,7 @@ test('9. Time reminder', async () => {
   await tap('Goals & reminders');
   await tap('New reminder');
   if (!IS_IOS) await tap(/^8:00/);
-  const picker = screen().UNSAFE_getByProps({ mode: 'time' });
-  await act(() => picker.props.onChange({ type: 'set' }, new Date(Date.now() + 60_000)));
+  await act(() => phone.timePicker.onChange({ type: 'set' }, new Date(Date.now() + 60_000)));
   await tap('Save');
 
   expect(dueNow()).toEqual([]);

@@ -94,3 +94,16 @@ test('typed words survive a kill as a draft, until they are saved', async () => 
   await tap('journal-save');
   expect([stored('drafts'), stored('journal').length, shows(/Draft/)]).toEqual([[], 1, false]);
 });
+
+test('a huge paste never makes a key near Android’s limit, and the user is told what was kept', async () => {
+  store();
+  await launch('boxbreath://journal');
+  await tap('journal-new');
+  await type('Note', '深'.repeat(1_000_000));
+  expect(shows('Use at most 5000 characters. This has 1000000.')).toBe(true);
+  await tap('Back');
+  expect([stored('drafts')[0].text.length, shows(/first 100000 characters/)]).toEqual([
+    100_000,
+    true,
+  ]);
+});

@@ -43,7 +43,10 @@ jest.mock('expo-splash-screen', () => ({
   setOptions() {},
   hide() {},
 }));
-jest.mock('@react-native-community/datetimepicker', () => () => null);
+jest.mock('@react-native-community/datetimepicker', () => {
+  const open = (options) => void (global.phone.timePicker = options);
+  return { __esModule: true, default: open, DateTimePickerAndroid: { open } };
+});
 jest.mock('expo-font', () => ({ isLoaded: () => true }));
 
 // The motion itself is tested in the browser.
