@@ -5,7 +5,6 @@ import { tombstoneSchema, type Schema } from '@/lib/storage/schemas';
 import { Table } from '@/lib/storage/table';
 import { editStamp } from '@/lib/sync/merge';
 import { isTombstone, type Row, type Tombstone } from '@/types/records';
-import { wait } from '@/utils/async';
 
 import { disk } from './storageStore';
 
@@ -62,7 +61,7 @@ export function createCollection<T extends Row>(name: string, recordSchema: Sche
     },
 
     async read() {
-      await table.read(() => wait(0));
+      await table.read();
       publish(true);
     },
 

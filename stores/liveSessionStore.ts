@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { createRunner, SETTLE_IN_MS, type Runner, type Tick } from '@/lib/breathing/runner';
 import { momentAt, timelineOf, type Moment, type Timeline } from '@/lib/breathing/timeline';
 import { dayOf } from '@/lib/practice/days';
-import { sessionRecord, SHORTEST_RECORDED_SEC } from '@/lib/practice/record';
+import { sessionRecord, SHORTEST_RECORDED_SEC, type SessionStart } from '@/lib/practice/record';
 import { deviceClock } from '@/lib/services/clock';
 import type { Pattern, Session } from '@/types/records';
 
@@ -15,7 +15,6 @@ import { settings } from './settingsStore';
 const CHECKPOINT_EVERY_MS = 5000;
 
 export interface LiveSession {
-  id: string;
   pattern: Pattern;
   timeline: Timeline;
   /** 'waiting' until the screen is visible. */
@@ -48,19 +47,20 @@ function update(changes: (live: LiveSession) => Partial<LiveSession>) {
 /** Readies the default pattern, unless a session is open already. */
 export function openSession() {
   if (runner) return;
-  const id = randomUUID();
   const pattern = defaultPattern();
   const timeline = timelineOf(pattern);
   const { settleInOn, musicVolume } = settings.get();
   const leadInMs = settleInOn ? SETTLE_IN_MS : 0;
-  let started: { startedAtMs: number; day: string } | undefined;
+  let started: SessionStart | undefined;
   let lastCheckpoint = { step: -1, elapsedMs: -Infinity };
 
   /** The wall clock is read once, at the first breath. */
   function startOfPractice(practisedMs: number) {
-    const startedAtMs = Math.round(Date.now() - practisedMs);
-    started ??= { startedAtMs, day: dayOf(startedAtMs) };
-    return { id, pattern, ...started };
+    if (!started) {
+      const startedAtMs = Math.round(Date.now() - practisedMs);
+      started = { id: randomUUID(), pattern, startedAtMs, day: dayOf(startedAtMs) };
+    }
+    return started;
   }
 
   function onTick({ running, elapsedMs, moment, cue }: Tick) {
@@ -90,7 +90,6 @@ export function openSession() {
   runner = createRunner({ timeline, clock: deviceClock, leadInMs, onTick, onEnd });
   useLiveSession.setState({
     live: {
-      id,
       pattern,
       timeline,
       status: 'waiting',

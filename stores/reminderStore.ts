@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
 import type { ReminderChoices } from '@/lib/reminders/form';
-import { isPermitted, refusalOf, type ReminderPermissions } from '@/lib/reminders/rules';
+import { isPermitted, isWanted, refusalOf, type ReminderPermissions } from '@/lib/reminders/rules';
 import { reminderScheduler } from '@/lib/services/reminders';
 import { reminderSchema } from '@/lib/storage/schemas';
 import type { Reminder } from '@/types/records';
@@ -23,7 +23,7 @@ export async function checkPermissions(): Promise<ReminderPermissions> {
 }
 
 /** Saves it, on if `wanted` and permitted. Returns the reason if it is past a limit instead. */
-async function keep(reminder: Reminder, wanted: boolean): Promise<string | null> {
+export async function switchReminder(reminder: Reminder, wanted: boolean): Promise<string | null> {
   const others = reminders.all().filter(({ id }) => id !== reminder.id);
   const asWanted = { ...reminder, enabled: wanted, awaitingPermission: false };
   const refusal = wanted && refusalOf(asWanted, others, reminderScheduler.pendingLimit);
@@ -48,7 +48,5 @@ export function saveReminder(choices: ReminderChoices, existing?: Reminder) {
     awaitingPermission: false,
     osNotificationId: null,
   };
-  return keep({ ...base, ...choices }, base.enabled || base.awaitingPermission);
+  return switchReminder({ ...base, ...choices }, isWanted(base));
 }
-
-export const switchReminder = (reminder: Reminder, on: boolean) => keep(reminder, on);

@@ -32,7 +32,7 @@ function setStatus(status: StorageStatus) {
 
 /** Reads what has not been read: the history at launch, or pages whose read failed. */
 export async function readRemaining() {
-  for (const collection of [...HISTORY, ...SMALL]) {
+  for (const collection of EVERY) {
     if (!collection.isWhole()) await collection.read();
   }
   useStorage.setState({ readFailed: EVERY.some((collection) => !collection.isWhole()) });

@@ -1,4 +1,4 @@
-import { dayOf, weekdayName, weekdayOf } from '@/lib/practice/days';
+import { dayOf, weekdayInitial, weekdayName, weekdayOf } from '@/lib/practice/days';
 import { progressOn, type DayMark, type Progress } from '@/lib/practice/progress';
 import { counted, streakText } from '@/utils/words';
 
@@ -110,7 +110,7 @@ export function widgetViewAt(source: WidgetSource, now: Date, undated = false): 
     progress: `${minutes} of ${goalMinutes} min`,
     caption: streakText(progress.streak.current),
     week: week.map((each) => ({
-      letter: undated ? '' : weekdayName(weekdayOf(each.day)).charAt(0),
+      letter: undated ? '' : weekdayInitial(weekdayOf(each.day)),
       mark: each.mark,
     })),
     start: {

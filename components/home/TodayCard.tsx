@@ -4,7 +4,7 @@ import { Ring } from '@/components/progress/Ring';
 import { WeekDots } from '@/components/progress/WeekDots';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { weekdayName, weekdayOf } from '@/lib/practice/days';
+import { weekdayInitial, weekdayName, weekdayOf } from '@/lib/practice/days';
 import { MARK_WORDS } from '@/lib/practice/progress';
 import { useProgress } from '@/stores/progressStore';
 import { streakText } from '@/utils/words';
@@ -23,7 +23,7 @@ export function TodayCard() {
   const { height } = useWindowDimensions();
   const isShort = height < SHORT_SCREEN;
   const size = isShort ? 124 : Math.round(Math.min(220, height * 0.45 - 190));
-  const days = week.map((each) => ({ ...each, name: weekdayName(weekdayOf(each.day)) }));
+  const days = week.map((each) => ({ ...each, weekday: weekdayOf(each.day) }));
 
   return (
     <Card className="grow items-center justify-evenly">
@@ -61,8 +61,10 @@ export function TodayCard() {
       </View>
       <WeekDots
         dotSize={22}
-        week={days.map((each) => ({ letter: each.name.charAt(0), mark: each.mark }))}
-        spoken={days.map((each) => `${each.name}: ${MARK_WORDS[each.mark]}`).join('. ')}
+        week={days.map((each) => ({ letter: weekdayInitial(each.weekday), mark: each.mark }))}
+        spoken={days
+          .map((each) => `${weekdayName(each.weekday)}: ${MARK_WORDS[each.mark]}`)
+          .join('. ')}
       />
     </Card>
   );

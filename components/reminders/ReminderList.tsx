@@ -6,15 +6,13 @@ import { RowGroup } from '@/components/ui/Card';
 import { Message } from '@/components/ui/Message';
 import { Row, Switch } from '@/components/ui/Row';
 import { useLock } from '@/components/unlock/useLock';
-import { describeReminder } from '@/lib/reminders/rules';
+import { describeReminder, isWanted } from '@/lib/reminders/rules';
 import { showNotice } from '@/stores/noticeStore';
 import { reminders, switchReminder, useReminderPermissions } from '@/stores/reminderStore';
 import type { Reminder } from '@/types/records';
 
 const IS_BROWSER = Platform.OS === 'web';
 const OPEN_SETTINGS = { label: 'Open settings', onPress: () => void Linking.openSettings() };
-
-const isWanted = (reminder: Reminder) => reminder.enabled || reminder.awaitingPermission;
 
 function ReminderRow({ reminder }: { reminder: Reminder }) {
   const { unlessLocked } = useLock();

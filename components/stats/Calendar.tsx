@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { dayText, WEEK_ORDER, weekdayName } from '@/lib/practice/days';
+import { dayText, WEEK_ORDER, weekdayInitial } from '@/lib/practice/days';
 import { calendarRows, type Period } from '@/lib/practice/periods';
 import { dayMark, MARK_WORDS, type DayMark } from '@/lib/practice/progress';
 import type { SecondsByDay } from '@/lib/practice/streak';
@@ -44,7 +44,7 @@ export const Calendar = ({ month, today, seconds, goalMinutes }: Props) => (
     <View aria-hidden className="flex-row">
       {WEEK_ORDER.map((weekday) => (
         <Text key={weekday} className="flex-1 text-center text-xs text-subtle">
-          {weekdayName(weekday).charAt(0)}
+          {weekdayInitial(weekday)}
         </Text>
       ))}
     </View>

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
 
 import { Text } from '@/components/ui/Text';
-import { dayText } from '@/lib/practice/days';
+import { dayText, weekdayInitial, weekdayOf } from '@/lib/practice/days';
 import type { Period } from '@/lib/practice/periods';
 import { wholeMinutes, type SecondsByDay } from '@/lib/practice/streak';
 import { usePalette } from '@/lib/theme/usePalette';
@@ -66,7 +66,7 @@ export function MinutesChart({ period: { days, title }, seconds, goalMinutes }: 
           {(isWeek ? days : [days[0]!, days[Math.floor(days.length / 2)]!, days.at(-1)!]).map(
             (day) => (
               <Text key={day} className="text-xs text-subtle">
-                {dayText(day, isWeek ? 'EEEEE' : 'd')}
+                {isWeek ? weekdayInitial(weekdayOf(day)) : dayText(day, 'd')}
               </Text>
             ),
           )}

@@ -36,5 +36,7 @@ export const weekdayOf = (day: Day) => new Date(day).getUTCDay();
 
 export const weekdayName = (weekday: number): string => WEEKDAY_NAMES[weekday]!;
 
+export const weekdayInitial = (weekday: number) => weekdayName(weekday).charAt(0);
+
 /** Formats with a date-fns pattern. */
 export const dayText = (day: Day, pattern = 'EEE d MMM yyyy') => format(startOf(day), pattern);

@@ -3,7 +3,7 @@ import type { Day, Pattern, Session } from '@/types/records';
 
 export const SHORTEST_RECORDED_SEC = 30;
 
-interface SessionStart {
+export interface SessionStart {
   id: string;
   pattern: Pattern;
   startedAtMs: number;

@@ -19,10 +19,12 @@ export const isPermitted = (kind: Reminder['kind'], granted: ReminderPermissions
 /** It changes with every edit, so what the system holds under a handle is never out of date. */
 export const handleOf = ({ id, updatedAt }: Reminder) => `${id}@${Date.parse(updatedAt)}`;
 
+/** Switched on by the user, whether or not it has its permissions yet. */
+export const isWanted = (reminder: Pick<Reminder, 'enabled' | 'awaitingPermission'>) =>
+  reminder.enabled || reminder.awaitingPermission;
+
 const pendingCount = (reminder: Reminder) =>
-  reminder.kind === 'time' && (reminder.enabled || reminder.awaitingPermission)
-    ? reminder.weekdays.length
-    : 0;
+  reminder.kind === 'time' && isWanted(reminder) ? reminder.weekdays.length : 0;
 
 /** Why `reminder` cannot join `others`, on a system that keeps `pendingLimit` notifications. */
 export function refusalOf(reminder: Reminder, others: readonly Reminder[], pendingLimit: number) {

@@ -1,4 +1,5 @@
 import type { Row } from '@/types/records';
+import { wait } from '@/utils/async';
 
 import { readKeys, type Disk } from './disk';
 import { decode, encode, PAGE_CHARACTERS, pageKey, pagesAmong } from './format';
@@ -42,8 +43,8 @@ export class Table<T extends Row> {
     return [...this.pages.values()].flatMap((page) => [...page.values()]);
   }
 
-  /** Reads the pages not read yet, a few at a time, with `breathe` awaited in between. */
-  async read(breathe: () => Promise<void>) {
+  /** Reads the pages not read yet, a few at a time, leaving the thread free in between. */
+  async read() {
     const waiting = [...this.unread];
     while (waiting.length > 0) {
       const batch = waiting.splice(0, PAGES_PER_READ);
@@ -52,7 +53,7 @@ export class Table<T extends Row> {
         const text = texts[index];
         if (text !== undefined && this.unread.has(page)) this.adopt(page, text);
       });
-      if (waiting.length > 0) await breathe();
+      if (waiting.length > 0) await wait(0);
     }
   }
 
