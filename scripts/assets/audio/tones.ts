@@ -7,7 +7,7 @@ const ATTACK_SEC = 0.012;
 const FADE_OUT_SEC = 0.15;
 /** Tones are levelled over their opening, which is all that the shortest phase lets sound. */
 const OPENING_SEC = 0.4;
-const OPENING_LEVEL_DB = -16;
+const OPENING_LEVEL_DB = -15;
 
 /** `damping` is how many times faster than the fundamental a partial dies away. */
 type Timbre = { ratio: number; gain: number; damping: number }[];

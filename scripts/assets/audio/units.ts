@@ -1,8 +1,8 @@
 // Pitches and levels, as the scores write them and as the synthesis needs them.
 
-const SEMITONES_ABOVE_C = { C: 0, 'C#': 1, D: 2, E: 4, 'F#': 6, G: 7, A: 9, B: 11 };
+const SEMITONES_ABOVE_C = { 'C#': 1, D: 2, E: 4, 'F#': 6, G: 7, A: 9, B: 11 };
 
-/** Only notes of the scale with two sharps exist, so no piece can clash with a cue tone. */
+/** The scale with two sharps, which every piece keeps to so that none clashes with a cue tone. */
 export type Pitch = `${keyof typeof SEMITONES_ABOVE_C}${2 | 3 | 4 | 5 | 6}`;
 
 export function hertzOf(pitch: Pitch): number {
