@@ -3,10 +3,12 @@ import { create } from 'zustand';
 
 import { dayOf, shiftDay, startOf } from '@/lib/practice/days';
 import { watchConnection } from '@/lib/services/connectivity';
+import { refreshTimeZone } from '@/utils/timeZone';
 
 const CALENDAR_CHECK_MS = 60_000;
 
 function calendarNow() {
+  refreshTimeZone();
   const today = dayOf(Date.now());
   // The day's end moves with the time zone, so watching it notices travel too.
   return { today, dayEndsAtMs: startOf(shiftDay(today, 1)).getTime() };
@@ -17,6 +19,8 @@ const isInFront = (state: AppStateStatus) => state !== 'background' && state !==
 export const useDevice = create(() => ({
   ...calendarNow(),
   inFront: isInFront(AppState.currentState),
+  /** Counts the times that the app has come to the front. */
+  visits: 0,
   online: true,
 }));
 
@@ -33,7 +37,7 @@ function followCalendar() {
 
 function setInFront(inFront: boolean) {
   followCalendar();
-  useDevice.setState({ inFront });
+  useDevice.setState(({ visits }) => ({ inFront, visits: inFront ? visits + 1 : visits }));
 }
 
 export function watchDevice() {

@@ -6,8 +6,7 @@ import { Platform } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Labelled } from '@/components/ui/Field';
-import { timeAsDate } from '@/lib/reminders/time';
-import { localTimeText, timeOfDay } from '@/utils/words';
+import { timeAsUtcDate, timeOfUtcDate, timeText } from '@/lib/reminders/time';
 
 export interface TimeFieldProps {
   value: string;
@@ -19,9 +18,10 @@ export interface TimeFieldProps {
 export function TimeField({ value, onChange }: TimeFieldProps) {
   const picker = {
     mode: 'time' as const,
-    value: timeAsDate(value),
+    value: timeAsUtcDate(value),
+    timeZoneName: 'UTC',
     onChange({ type }: DateTimePickerEvent, at?: Date) {
-      if (type === 'set' && at) onChange(timeOfDay(at.getHours(), at.getMinutes()));
+      if (type === 'set' && at) onChange(timeOfUtcDate(at));
     },
   };
 
@@ -32,7 +32,7 @@ export function TimeField({ value, onChange }: TimeFieldProps) {
         <Button
           look="outline"
           icon="clock"
-          label={localTimeText(picker.value)}
+          label={timeText(value)}
           onPress={() => DateTimePickerAndroid.open(picker)}
         />
       ) : (

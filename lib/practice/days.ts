@@ -2,8 +2,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { Day } from '@/types/records';
-
-const DAY_MS = 86_400_000;
+import { DAY_MS } from '@/utils/units';
 
 export const dayOf = (at: Date | number): Day => format(at, 'yyyy-MM-dd');
 

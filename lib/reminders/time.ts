@@ -19,8 +19,18 @@ export const partsOfTime = (time: string) => ({
   minute: Number(time.slice(3)),
 });
 
-/** For pickers and formatting. Mid-January has no clock change, so every time exists on it. */
-export function timeAsDate(time: string): Date {
+/** A time of day belongs to no zone, so pickers and formatting carry it in UTC. */
+export function timeAsUtcDate(time: string): Date {
   const { hour, minute } = partsOfTime(time);
-  return new Date(2001, 0, 15, hour, minute);
+  return new Date(Date.UTC(2001, 0, 1, hour, minute));
 }
+
+export const timeOfUtcDate = (at: Date) => timeOfDay(at.getUTCHours(), at.getUTCMinutes());
+
+/** HH:MM as the device's language writes it. */
+export const timeText = (time: string) =>
+  timeAsUtcDate(time).toLocaleTimeString(undefined, {
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZone: 'UTC',
+  });

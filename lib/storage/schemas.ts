@@ -26,16 +26,16 @@ export const numberIn = ({ min, max, decimals }: Range) =>
   );
 export const tally = numberIn({ min: 0, max: Number.MAX_SAFE_INTEGER });
 
-const dateShaped = (shape: RegExp) =>
-  v.pipe(
-    v.string(),
-    v.check((text) => shape.test(text) && !Number.isNaN(Date.parse(text))),
-  );
+// Hermes's Date.parse takes any month or hour and rolls it over, so the shapes hold the ranges.
+const DATE = String.raw`\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])`;
+const TIME = String.raw`([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}`;
+
 // One fixed shape, so that instants sort as text.
-const instant = dateShaped(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/);
+const instant = v.pipe(v.string(), v.regex(new RegExp(`^${DATE}T${TIME}Z$`)));
 export const day = v.pipe(
-  dateShaped(/^\d{4}-\d\d-\d\d$/),
-  // Date.parse rolls 30 February over into March.
+  v.string(),
+  v.regex(new RegExp(`^${DATE}$`)),
+  // 30 February would roll over into March.
   v.check((text) => new Date(text).getUTCDate() === Number(text.slice(8))),
 );
 

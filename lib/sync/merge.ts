@@ -1,6 +1,7 @@
 import { isTombstone, type Row } from '@/types/records';
+import { DAY_MS } from '@/utils/units';
 
-const TOMBSTONE_LIFE_MS = 30 * 86_400_000;
+const TOMBSTONE_LIFE_MS = 30 * DAY_MS;
 
 /** Fields that describe this device and never sync, with their values for a record new to it. */
 const DEVICE_FIELDS = {
