@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import { healthSink } from '@/lib/services/health';
 import type { HealthAccess } from '@/lib/services/health/types';
+import { reportAndUse } from '@/utils/failures';
 
 import { settings } from './settingsStore';
 
@@ -17,7 +18,7 @@ export function turnHealthOff(problem: Exclude<HealthAccess, 'granted'> | null) 
 
 export async function switchHealthSync(on: boolean) {
   if (!on) return turnHealthOff(null);
-  const access = await healthSink.requestAccess().catch(() => 'unavailable' as const);
+  const access = await healthSink.requestAccess().catch(reportAndUse('unavailable'));
   if (access !== 'granted') return turnHealthOff(access);
   useHealth.setState({ problem: null });
   void settings.change({ healthSyncOn: true, healthSyncSince: new Date().toISOString() });

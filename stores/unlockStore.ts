@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import { createLocalBilling } from '@/lib/services/billing/local';
 import type { BillingResult } from '@/lib/services/billing/types';
+import { reportAndUse } from '@/utils/failures';
 
 import { useDevice } from './deviceStore';
 import { settings } from './settingsStore';
@@ -21,7 +22,7 @@ function cacheUnlock() {
 
 async function ask(action: 'purchase' | 'restore'): Promise<BillingResult> {
   if (!useDevice.getState().online) return { outcome: 'unreachable' };
-  const result = await billing[action]().catch((): BillingResult => ({ outcome: 'unreachable' }));
+  const result = await billing[action]().catch(reportAndUse({ outcome: 'unreachable' }));
   if (result.outcome === 'unlocked') cacheUnlock();
   return result;
 }
@@ -46,5 +47,6 @@ export function forgetAttempt() {
 /** At launch, with no message whatever the answer. */
 export async function restoreQuietly() {
   const { outcome } = await ask('restore');
-  if (outcome === 'unreachable' && (await billing.getStatus().catch(() => false))) cacheUnlock();
+  if (outcome === 'unreachable' && (await billing.getStatus().catch(reportAndUse(false))))
+    cacheUnlock();
 }

@@ -4,7 +4,7 @@ import {
   requestWidgetUpdateById,
 } from 'react-native-android-widget';
 
-import { tryEach } from '@/utils/async';
+import { tryEach } from '@/utils/failures';
 import { ANDROID_WIDGETS } from '@/utils/identity';
 
 import { androidLayouts } from './android/layout';

@@ -8,6 +8,7 @@ import { SNAPSHOT_KEY } from '@/lib/storage/format';
 import { day, numberIn, tally, type Schema } from '@/lib/storage/schemas';
 import { LIMITS } from '@/types/limits';
 import type { Day, Pattern, Streak } from '@/types/records';
+import { reportAndUse } from '@/utils/failures';
 
 /** Two dates on Earth differ by at most two days, so travel moves "today" no further. */
 const TRAVEL_DAYS = 2;
@@ -51,6 +52,6 @@ const snapshotSchema: Schema<Snapshot> = v.object({
 const cache = createCache(SNAPSHOT_KEY, snapshotSchema);
 
 /** Null if it is missing, damaged or cannot be read. */
-export const readSnapshot = async () => (await cache.read().catch(() => []))[0] ?? null;
+export const readSnapshot = async () => (await cache.read().catch(reportAndUse([])))[0] ?? null;
 
 export const storeSnapshot = (snapshot: Snapshot | null) => cache.write(snapshot ? [snapshot] : []);

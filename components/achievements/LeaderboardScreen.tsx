@@ -9,6 +9,7 @@ import type { Standing } from '@/lib/services/game/types';
 import { badges, gameNetwork } from '@/stores/badgeStore';
 import { useDevice } from '@/stores/deviceStore';
 import { settings } from '@/stores/settingsStore';
+import { reportAndUse } from '@/utils/failures';
 import { counted } from '@/utils/words';
 
 function Standings() {
@@ -16,7 +17,7 @@ function Standings() {
   const earned = badges.use((state) => state.records);
   const [standings, setStandings] = useState<Standing[] | 'loading' | 'unreachable'>('loading');
   useEffect(() => {
-    if (online) gameNetwork.leaderboard().then(setStandings, () => setStandings('unreachable'));
+    if (online) gameNetwork.leaderboard().catch(reportAndUse('unreachable')).then(setStandings);
   }, [online, earned]);
 
   if (!online || standings === 'unreachable') {

@@ -6,6 +6,7 @@ import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
 import { coordinatesText } from '@/lib/reminders/coordinates';
 import { reminderScheduler } from '@/lib/services/reminders';
+import { reportFailure } from '@/utils/failures';
 
 interface Props {
   value: string;
@@ -25,7 +26,8 @@ export function PlaceField({ value, onChange, error }: Props) {
       setProblem(
         place ? '' : 'Location access is off. Allow it in system settings, or type the place.',
       );
-    } catch {
+    } catch (error) {
+      reportFailure(error);
       setProblem('Your location could not be found. Check that location is on, or type the place.');
     }
     setBusy(false);

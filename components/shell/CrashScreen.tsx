@@ -2,7 +2,7 @@ import { router, type ErrorBoundaryProps } from 'expo-router';
 
 import { Button } from '@/components/ui/Button';
 import { Message } from '@/components/ui/Message';
-import { bestEffort } from '@/utils/async';
+import { bestEffort } from '@/utils/failures';
 import { APP_NAME } from '@/utils/identity';
 
 import { Screen } from './Screen';

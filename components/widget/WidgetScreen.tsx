@@ -12,6 +12,7 @@ import { useDefaultPattern } from '@/stores/patternStore';
 import { usePracticeDays, useToday } from '@/stores/progressStore';
 import { sessions } from '@/stores/sessionStore';
 import { useGoalMinutes } from '@/stores/settingsStore';
+import { reportAndUse } from '@/utils/failures';
 import { APP_NAME } from '@/utils/identity';
 import { pinWidget, type WidgetSize } from '@/widgets/host';
 import { snapshotOf } from '@/widgets/snapshot';
@@ -38,7 +39,7 @@ const STEPS = [
 ];
 
 async function pin(size: WidgetSize) {
-  if (await pinWidget?.(size).catch(() => false)) return;
+  if (await pinWidget?.(size).catch(reportAndUse(false))) return;
   showNotice('This launcher cannot add widgets for you. Follow the steps on this page.');
 }
 

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createQueue } from '@/utils/async';
+import { reportAndUse, reportFailure } from '@/utils/failures';
 
 import { ASIDE_PREFIX, isOurKey } from './format';
 
@@ -19,10 +20,7 @@ export const listKeys = async () => (await AsyncStorage.getAllKeys()).filter(isO
 export const readKeys = (keys: readonly string[]) =>
   Promise.all(
     keys.map((key) =>
-      AsyncStorage.getItem(key).then(
-        (text) => text ?? '',
-        () => undefined,
-      ),
+      AsyncStorage.getItem(key).then((text) => text ?? '', reportAndUse(undefined)),
     ),
   );
 
@@ -41,11 +39,16 @@ export function createDisk(events: DiskEvents) {
   async function flush(): Promise<Set<string>> {
     const failed = new Set<string>();
     for (const [key, text] of [...unsaved]) {
+      const awaitsCopy = unsaved.has(copyFirst.get(key) ?? '');
+      if (frozen || awaitsCopy) {
+        failed.add(key);
+        continue;
+      }
       try {
-        if (frozen || unsaved.has(copyFirst.get(key) ?? '')) throw new Error('Held back');
         await putKey(key, text);
         if (unsaved.get(key) === text) unsaved.delete(key);
-      } catch {
+      } catch (error) {
+        reportFailure(error);
         failed.add(key);
       }
     }

@@ -1,5 +1,5 @@
 import { badgesFor } from '@/lib/practice/achievements';
-import { tryEach } from '@/utils/async';
+import { tryEach } from '@/utils/failures';
 
 import { badges, gameNetwork } from '../badgeStore';
 import { useDevice } from '../deviceStore';

@@ -1,3 +1,5 @@
+import { reportFailure } from '@/utils/failures';
+
 import { useDevice } from '../deviceStore';
 
 const FIRST_RETRY_MS = 5000;
@@ -29,7 +31,8 @@ export function follow(stores: readonly Watchable[], job: () => Promise<void>) {
       try {
         await job();
         retryMs = FIRST_RETRY_MS;
-      } catch {
+      } catch (error) {
+        reportFailure(error);
         retryTimer = setTimeout(run, retryMs);
         retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS);
       }

@@ -1,7 +1,7 @@
 import { healthSink } from '@/lib/services/health';
 import { sampleIdFor } from '@/lib/services/health/types';
 import type { Session, Tombstone } from '@/types/records';
-import { tryEach } from '@/utils/async';
+import { tryEach } from '@/utils/failures';
 
 import { turnHealthOff } from '../healthStore';
 import { sessions } from '../sessionStore';

@@ -1,6 +1,6 @@
+import { tryEach } from '@/utils/failures';
 import { publishWidget } from '@/widgets/host';
 import { snapshotOf, storeSnapshot, type Snapshot } from '@/widgets/snapshot';
-import { tryEach } from '@/utils/async';
 
 import { useDevice } from '../deviceStore';
 import { defaultPattern, patterns } from '../patternStore';

@@ -1,6 +1,8 @@
 import type { WidgetTaskHandlerProps } from 'react-native-android-widget';
 
 import { listKeys } from '@/lib/storage/disk';
+import { reportAndUse } from '@/utils/failures';
+import { refreshTimeZone } from '@/utils/timeZone';
 
 import { readSnapshot } from '../snapshot';
 import { widgetViewAt, type WidgetSource } from '../view';
@@ -9,7 +11,7 @@ import { androidLayouts } from './layout';
 async function storedSource(): Promise<WidgetSource> {
   const snapshot = await readSnapshot();
   if (snapshot) return snapshot;
-  const keys = await listKeys().catch(() => null);
+  const keys = await listKeys().catch(reportAndUse(null));
   return keys?.length === 0 ? 'unopened' : 'unavailable';
 }
 
@@ -19,6 +21,7 @@ async function storedSource(): Promise<WidgetSource> {
  */
 export async function drawFromStorage(task: WidgetTaskHandlerProps) {
   if (task.widgetAction === 'WIDGET_DELETED') return;
+  refreshTimeZone();
   const view = widgetViewAt(await storedSource(), new Date());
   task.renderWidget(androidLayouts(view, task.widgetInfo));
 }
