@@ -37,6 +37,12 @@ export const useLiveSession = create<{ live: LiveSession | null; outcome: Outcom
   outcome: null,
 }));
 
+export const isRunning = (live: LiveSession | null) => live?.status === 'running';
+
+/** Whether a phase's cue has fallen due since `before`. */
+export const isNewCue = (live: LiveSession, before: LiveSession | null) =>
+  live.cues > (before?.cues ?? 0);
+
 let runner: Runner | null = null;
 let stoppingUnwell = false;
 

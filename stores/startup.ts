@@ -3,6 +3,7 @@ import { ASIDE_PREFIX } from '@/lib/storage/format';
 import { claimStorage } from '@/lib/storage/soleWriter';
 import { isExpired } from '@/lib/sync/merge';
 import { wait } from '@/utils/async';
+import { reportAndUse } from '@/utils/failures';
 import { readSnapshot } from '@/widgets/snapshot';
 
 import { ESSENTIAL, EVERY, HISTORY, SMALL, SYNCED } from './collections';
@@ -12,6 +13,7 @@ import { connectCloudSync } from './listeners/cloudSync';
 import { connectHealth } from './listeners/health';
 import { connectReminders } from './listeners/reminders';
 import { connectSessionCues } from './listeners/sessionCues';
+import { connectSessionSound } from './listeners/sessionSound';
 import { connectWidget } from './listeners/widget';
 import { useLaunchSnapshot } from './progressStore';
 import { checkpoints, recoverSessions, sessions } from './sessionStore';
@@ -40,7 +42,10 @@ export async function readRemaining() {
 
 /** Reads enough for the first screen. With a snapshot to show, that leaves out the history. */
 async function readFirst(): Promise<boolean> {
-  const [keys, snapshot] = await Promise.all([listKeys().catch(() => null), readSnapshot()]);
+  const [keys, snapshot] = await Promise.all([
+    listKeys().catch(reportAndUse(null)),
+    readSnapshot(),
+  ]);
   if (!keys) return false;
   useStorage.setState({ hasSetAside: keys.some((key) => key.startsWith(ASIDE_PREFIX)) });
   for (const collection of EVERY) collection.open(keys);
@@ -86,6 +91,7 @@ export async function startApp() {
   });
   watchDevice();
   connectSessionCues();
+  connectSessionSound();
   // A return to the app is a good time to try again: space may be free, or the phone unlocked.
   useDevice.subscribe(({ inFront }) => {
     const { saveFailed, status } = useStorage.getState();

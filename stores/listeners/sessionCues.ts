@@ -1,68 +1,40 @@
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AccessibilityInfo } from 'react-native';
 
-import { FREE_TRACK, PHASE_LABELS } from '@/lib/breathing/patterns';
+import { PHASE_LABELS } from '@/lib/breathing/patterns';
 import { pulse } from '@/lib/services/haptics';
-import { musicPlayer } from '@/lib/services/music';
-import { bestEffort, createQueue } from '@/utils/async';
+import { keepScreenAwake } from '@/lib/services/keepAwake';
+import { reminderScheduler } from '@/lib/services/reminders';
 
 import { useDevice } from '../deviceStore';
 import {
+  isNewCue,
+  isRunning,
   pauseSession,
   stopIfAbandoned,
   useLiveSession,
   type LiveSession,
-  type Outcome,
 } from '../liveSessionStore';
-import { DEFAULT_VOLUME, settings } from '../settingsStore';
+import { settings } from '../settingsStore';
 
-const FADE_MS = { completed: 3000, stopped: 600 };
-const AWAKE_TAG = 'session';
+/** Null while no phase is under way: waiting, settling in or paused. */
+function stepShown(live: LiveSession | null): number | null {
+  return live && isRunning(live) && live.elapsedMs >= 0 ? live.moment.step : null;
+}
 
-type Live = LiveSession | null;
-
-const isRunning = (live: Live) => live?.status === 'running';
-const isAudible = (live: Live) => isRunning(live) && !!live?.musicOn;
-const stepShown = (live: Live) =>
-  live?.status === 'running' && live.elapsedMs >= 0 ? live.moment.step : null;
-
-const inTurn = createQueue();
-const keepAwake = (on: boolean) =>
-  bestEffort(() => inTurn(() => (on ? activateKeepAwakeAsync : deactivateKeepAwake)(AWAKE_TAG)));
-
-function signal(live: LiveSession, before: Live) {
-  const { hapticsOn, phaseTonesOn, musicVolume } = settings.get();
+function signalPhase(live: LiveSession, before: LiveSession | null) {
   const { phase } = live.moment;
-  const isCue = live.cues > (before?.cues ?? 0);
-
-  if (isCue && hapticsOn && live.pattern.haptics) pulse(phase);
-  if (!before && phaseTonesOn) musicPlayer.prepareTones();
-  if (isCue && phaseTonesOn) {
-    musicPlayer.playTone(phase === 'inhale' || phase === 'exhale' ? phase : 'hold');
-  }
+  if (isNewCue(live, before) && settings.get().hapticsOn && live.pattern.haptics) pulse(phase);
   if (stepShown(live) !== null && stepShown(live) !== stepShown(before)) {
     AccessibilityInfo.announceForAccessibility(PHASE_LABELS[phase]);
   }
-
-  // Asked for again at each cue: a browser refuses audio until the first tap.
-  if (isAudible(live) && (isCue || !isAudible(before))) {
-    musicPlayer.play(live.pattern.trackId ?? FREE_TRACK, musicVolume || DEFAULT_VOLUME);
-  } else if (!isAudible(live) && isAudible(before)) {
-    musicPlayer.pause();
-  }
 }
 
-function signalEnd({ session, unwell }: Outcome) {
-  musicPlayer.stop(unwell ? 0 : FADE_MS[session.completed ? 'completed' : 'stopped']);
-  if (session.completed && settings.get().phaseTonesOn) musicPlayer.playTone('chime');
-}
-
-/** Haptics, sound, speech and the screen's wake lock follow the session; leaving the app pauses it. */
+/** Haptics, announcements and the wake lock follow the session. Leaving the app pauses it. */
 export function connectSessionCues() {
-  useLiveSession.subscribe(({ live, outcome }, { live: before }) => {
-    if (live) signal(live, before);
-    else if (before && outcome) signalEnd(outcome);
-    if (isRunning(live) !== isRunning(before)) void keepAwake(isRunning(live));
+  useLiveSession.subscribe(({ live }, { live: before }) => {
+    if (live) signalPhase(live, before);
+    if (isRunning(live) !== isRunning(before)) keepScreenAwake(isRunning(live));
+    reminderScheduler.setQuiet(live !== null);
   });
 
   useDevice.subscribe(({ inFront }) => (inFront ? stopIfAbandoned() : pauseSession()));

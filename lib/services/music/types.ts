@@ -1,15 +1,18 @@
-import type { TrackId } from '@/types/records';
+import type { Phase, TrackId } from '@/types/records';
 
-export type Tone = 'inhale' | 'hold' | 'exhale' | 'chime';
+export type Tone = Phase | 'chime';
 
 /** Every call returns at once and none throws: audio never stops or delays a session. */
 export interface MusicPlayer {
-  /** Loops a track, from where it was paused. */
-  play(track: TrackId, volume: number): void;
+  /** Loops a track, from where it was paused. Silence is for hearing of interruptions. */
+  play(track: TrackId | 'silence', volume: number): void;
+  /** Loads tones ahead of time, so that each sounds on its cue. */
+  prepareTones(tones: readonly Tone[], volume: number): void;
+  playTone(tone: Tone, volume: number): void;
+  /** Silences the track and the tones, and gives up audio focus. */
   pause(): void;
-  /** Fades the music out, then frees it. */
+  /** Fades the track out, then frees every sound. With no fade, it also cuts an earlier fade short. */
   stop(fadeMs: number): void;
-  /** Loads the tones ahead of time, so that each sounds on its cue. */
-  prepareTones(): void;
-  playTone(tone: Tone): void;
+  /** The system stopped the track: a call, unplugged headphones, or another app that took over. */
+  onInterrupted(listener: () => void): void;
 }

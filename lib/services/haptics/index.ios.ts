@@ -1,7 +1,7 @@
 import * as Haptics from 'expo-haptics';
 
 import type { Phase } from '@/types/records';
-import { bestEffort } from '@/utils/async';
+import { bestEffort } from '@/utils/failures';
 
 const faintTick = () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Soft);
 
