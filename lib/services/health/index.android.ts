@@ -1,4 +1,5 @@
 import {
+  deleteRecordsByTimeRange,
   deleteRecordsByUuids,
   getGrantedPermissions,
   getSdkStatus,
@@ -10,7 +11,9 @@ import {
   SdkAvailabilityStatus,
 } from 'react-native-health-connect';
 
-import { sampleIdFor, type HealthAccess, type HealthSink } from './types';
+import { codeOf } from '@/utils/failures';
+
+import { sampleIdFor, startMsOfSample, type HealthAccess, type HealthSink } from './types';
 
 const recordType = 'MindfulnessSession';
 
@@ -45,12 +48,26 @@ export const healthSink: HealthSink = {
           recordingMethod: RecordingMethod.RECORDING_METHOD_ACTIVELY_RECORDED,
         },
       },
-    ]).catch((error: { code?: string }) => {
-      if (error.code === 'SDK_VERSION_ERROR') lacksMindfulness = true;
+    ]).catch((error: unknown) => {
+      if (codeOf(error) === 'SDK_VERSION_ERROR') lacksMindfulness = true;
       throw error;
     });
     return id;
   },
 
-  delete: (id) => deleteRecordsByUuids(recordType, [], [id]),
+  async delete(id) {
+    try {
+      await deleteRecordsByUuids(recordType, [], [id]);
+    } catch (error) {
+      // A missing record and a broken connection both give this code. Deleting by time tells them
+      // apart: it reaches only the app's own records, and succeeds if there are none.
+      if (codeOf(error) !== 'UNDERLYING_ERROR') throw error;
+      const startMs = startMsOfSample(id);
+      await deleteRecordsByTimeRange(recordType, {
+        operator: 'between',
+        startTime: new Date(startMs).toISOString(),
+        endTime: new Date(startMs + 1).toISOString(),
+      });
+    }
+  },
 };

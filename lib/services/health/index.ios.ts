@@ -12,6 +12,12 @@ import { sampleIdFor, type HealthAccess, type HealthSink } from './types';
 
 const MINDFUL = 'HKCategoryTypeIdentifierMindfulSession';
 
+// The library's generated types have other names for these, which HealthKit takes for plain data.
+const SYNC_IDENTIFIER = 'HKMetadataKeySyncIdentifier';
+const SYNC_VERSION = 'HKMetadataKeySyncVersion';
+/** The samples that version 0.1.0 wrote carry their id under this key. */
+const EARLIER_IDENTIFIER = 'HKSyncIdentifier';
+
 async function access(): Promise<HealthAccess> {
   if (!isHealthDataAvailable()) return 'unavailable';
   const isGranted = authorizationStatusFor(MINDFUL) === AuthorizationStatus.sharingAuthorized;
@@ -30,7 +36,7 @@ export const healthSink: HealthSink = {
   async writeMindful(start, end) {
     const id = sampleIdFor(start);
     // HealthKit keeps one sample for each sync identifier, which makes a retry safe.
-    const metadata = { HKSyncIdentifier: id, HKSyncVersion: 1 };
+    const metadata = { [SYNC_IDENTIFIER]: id, [SYNC_VERSION]: 1 };
     const value = CategoryValueNotApplicable.notApplicable;
     if (!(await saveCategorySample(MINDFUL, value, start, end, metadata))) {
       throw new Error('HealthKit did not save the sample.');
@@ -39,6 +45,9 @@ export const healthSink: HealthSink = {
   },
 
   async delete(id) {
-    await deleteObjects(MINDFUL, { metadata: { withMetadataKey: 'HKSyncIdentifier', value: id } });
+    const filters = [SYNC_IDENTIFIER, EARLIER_IDENTIFIER].map((key) => ({
+      metadata: { withMetadataKey: key, value: id },
+    }));
+    await deleteObjects(MINDFUL, { OR: filters });
   },
 };

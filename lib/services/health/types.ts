@@ -10,5 +10,9 @@ export interface HealthSink {
   delete(id: string): Promise<void>;
 }
 
+const ID_PREFIX = 'boxbreath-';
+
 /** Known before the write, so that a sample can be found again after a crash in the middle of it. */
-export const sampleIdFor = (start: Date) => `boxbreath-${start.getTime()}`;
+export const sampleIdFor = (start: Date) => `${ID_PREFIX}${start.getTime()}`;
+
+export const startMsOfSample = (id: string) => Number(id.slice(ID_PREFIX.length));
