@@ -1,25 +1,39 @@
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
+import { isPermitted, type ReminderAccess } from '@/lib/reminders/access';
+import { activityOf } from '@/lib/reminders/activity';
 import type { ReminderChoices } from '@/lib/reminders/form';
-import { isPermitted, isWanted, refusalOf, type ReminderPermissions } from '@/lib/reminders/rules';
+import { isWanted, refusalOf } from '@/lib/reminders/rules';
 import { reminderScheduler } from '@/lib/services/reminders';
 import { reminderSchema } from '@/lib/storage/schemas';
 import type { Reminder } from '@/types/records';
-import { bestEffort } from '@/utils/async';
+import { bestEffort } from '@/utils/failures';
 
 import { createCollection } from './collection';
+import { usePro } from './settingsStore';
 
 export const reminders = createCollection('reminders', reminderSchema);
 
-export const useReminderPermissions = create<{ granted: ReminderPermissions | null }>(() => ({
-  granted: null,
+/** Null until the system has been asked. */
+export const useReminderAccess = create<{ access: ReminderAccess | null }>(() => ({
+  access: null,
 }));
 
-export async function checkPermissions(): Promise<ReminderPermissions> {
-  const granted = await reminderScheduler.permissions();
-  useReminderPermissions.setState({ granted });
-  return granted;
+export async function checkAccess(): Promise<ReminderAccess> {
+  const access = await reminderScheduler.access();
+  useReminderAccess.setState({ access });
+  return access;
+}
+
+/** By id, why each reminder that is switched on cannot ring. */
+export function useObstacles(): Map<string, string> {
+  const all = reminders.use((state) => state.records);
+  const { access } = useReminderAccess();
+  const proUnlocked = usePro();
+  if (!access) return new Map();
+  const { pendingLimit } = reminderScheduler;
+  return activityOf(all, { access, proUnlocked, pendingLimit }).obstacles;
 }
 
 /** Saves it, on if `wanted` and permitted. Returns the reason if it is past a limit instead. */
@@ -33,7 +47,7 @@ export async function switchReminder(reminder: Reminder, wanted: boolean): Promi
   if (wanted) {
     await bestEffort(async () => {
       await reminderScheduler.requestPermissions(reminder.kind);
-      enabled = isPermitted(reminder.kind, await checkPermissions());
+      enabled = isPermitted(reminder.kind, await checkAccess());
     });
   }
   void reminders.save({ ...reminder, enabled, awaitingPermission: wanted && !enabled });

@@ -6,24 +6,24 @@ import { RowGroup } from '@/components/ui/Card';
 import { Message } from '@/components/ui/Message';
 import { Row, Switch } from '@/components/ui/Row';
 import { useLock } from '@/components/unlock/useLock';
+import { NEED_WORDS, unmetNeeds, type Need } from '@/lib/reminders/access';
 import { describeReminder, isWanted } from '@/lib/reminders/rules';
 import { showNotice } from '@/stores/noticeStore';
-import { reminders, switchReminder, useReminderPermissions } from '@/stores/reminderStore';
+import { reminders, switchReminder, useObstacles, useReminderAccess } from '@/stores/reminderStore';
 import type { Reminder } from '@/types/records';
 
 const IS_BROWSER = Platform.OS === 'web';
 const OPEN_SETTINGS = { label: 'Open settings', onPress: () => void Linking.openSettings() };
 
-function ReminderRow({ reminder }: { reminder: Reminder }) {
+function ReminderRow({ reminder, obstacle }: { reminder: Reminder; obstacle?: string }) {
   const { unlessLocked } = useLock();
   const { title, detail } = describeReminder(reminder);
-  const isInactive = isWanted(reminder) && reminder.osNotificationId === null;
   const change = async (on: boolean) => showNotice(await switchReminder(reminder, on));
   return (
     <Row
       icon={reminder.kind === 'time' ? 'clock' : 'map-pin'}
       title={title}
-      detail={isInactive ? `Inactive · ${detail}` : detail}
+      detail={obstacle ? `Inactive: ${obstacle} · ${detail}` : detail}
       onPress={() => router.navigate({ pathname: '/reminder', params: { id: reminder.id } })}
       aside={
         <Switch
@@ -38,39 +38,37 @@ function ReminderRow({ reminder }: { reminder: Reminder }) {
   );
 }
 
+function NeedBanner({ need }: { need: Need }) {
+  // The phone's location switch is not on the app's own page of the system's settings.
+  const canOpenSettings = !IS_BROWSER && need !== 'locationOn';
+  const action = canOpenSettings ? OPEN_SETTINGS : undefined;
+  return <Banner problem text={NEED_WORDS[need].advice} action={action} />;
+}
+
 export function ReminderList() {
   const all = reminders.use((state) => state.records);
-  const { granted } = useReminderPermissions();
-  const wanted = all.filter(isWanted);
-  const lacksNotifications = granted?.notifications === false && wanted.length > 0;
-  const lacksLocation =
-    granted?.alwaysLocation === false && wanted.some(({ kind }) => kind === 'location');
+  const obstacles = useObstacles();
+  const { access } = useReminderAccess();
+  const needs = access ? all.filter(isWanted).flatMap(({ kind }) => unmetNeeds(kind, access)) : [];
 
   return (
     <>
       {IS_BROWSER && (
         <Banner text="Reminders need the phone app. A browser saves them but cannot ring." />
       )}
-      {lacksNotifications && (
-        <Banner
-          problem
-          text="Notifications are off, so your reminders are inactive. Allow them in system settings."
-          action={OPEN_SETTINGS}
-        />
-      )}
-      {lacksLocation && (
-        <Banner
-          problem
-          text="Location reminders are saved but disabled. They need location access set to “Always”, to notice a place while the app is closed."
-          action={IS_BROWSER ? undefined : OPEN_SETTINGS}
-        />
-      )}
+      {[...new Set(needs)].map((need) => (
+        <NeedBanner key={need} need={need} />
+      ))}
       {all.length === 0 ? (
         <Message icon="bell" title="No reminders yet" text="Tap + to choose a time or a place." />
       ) : (
         <RowGroup title="Reminders">
           {all.map((reminder) => (
-            <ReminderRow key={reminder.id} reminder={reminder} />
+            <ReminderRow
+              key={reminder.id}
+              reminder={reminder}
+              obstacle={obstacles.get(reminder.id)}
+            />
           ))}
         </RowGroup>
       )}

@@ -1,20 +1,10 @@
 import { WEEK_ORDER, weekdayName } from '@/lib/practice/days';
 import type { Reminder } from '@/types/records';
-import { localTimeText } from '@/utils/words';
 
 import { coordinatesText } from './coordinates';
-import { timeAsDate } from './time';
+import { timeText } from './time';
 
 const MOST_LOCATION_REMINDERS = 10;
-
-export interface ReminderPermissions {
-  notifications: boolean;
-  /** Location access at all times, not only while the app is open. */
-  alwaysLocation: boolean;
-}
-
-export const isPermitted = (kind: Reminder['kind'], granted: ReminderPermissions) =>
-  granted.notifications && (kind === 'time' || granted.alwaysLocation);
 
 /** It changes with every edit, so what the system holds under a handle is never out of date. */
 export const handleOf = ({ id, updatedAt }: Reminder) => `${id}@${Date.parse(updatedAt)}`;
@@ -52,7 +42,7 @@ export const TRIGGER_LABELS = { enter: 'Arrive', exit: 'Leave' };
 export function describeReminder(reminder: Reminder): { title: string; detail: string } {
   const [when, detail] =
     reminder.kind === 'time'
-      ? [localTimeText(timeAsDate(reminder.time)), weekdaysText(reminder.weekdays)]
+      ? [timeText(reminder.time), weekdaysText(reminder.weekdays)]
       : [
           TRIGGER_LABELS[reminder.trigger],
           `${reminder.radiusM} m around ${coordinatesText(reminder)}`,

@@ -1,64 +1,86 @@
-import { isLocked } from '@/lib/practice/unlock';
-import { handleOf, isPermitted, refusalOf, type ReminderPermissions } from '@/lib/reminders/rules';
+import { isPermitted, type ReminderAccess } from '@/lib/reminders/access';
+import { activityOf } from '@/lib/reminders/activity';
+import { handleOf } from '@/lib/reminders/rules';
 import { reminderScheduler } from '@/lib/services/reminders';
 import type { Reminder } from '@/types/records';
-import { tryEach } from '@/utils/async';
+import { tryEach } from '@/utils/failures';
 
 import { useDevice } from '../deviceStore';
-import { checkPermissions, reminders } from '../reminderStore';
+import { checkAccess, reminders } from '../reminderStore';
 import { settings } from '../settingsStore';
 import { follow } from './follow';
 
-/** The limits apply here too, because sync can bring in more than this phone holds. */
-function activeReminders(granted: ReminderPermissions): Reminder[] {
-  const active: Reminder[] = [];
-  for (const reminder of reminders.all()) {
-    const canRun =
-      reminder.enabled &&
-      isPermitted(reminder.kind, granted) &&
-      !isLocked({ reminder: reminder.kind }, settings.get().proUnlocked) &&
-      refusalOf(reminder, active, reminderScheduler.pendingLimit) === null;
-    if (canRun) active.push(reminder);
-  }
-  return active;
+/**
+ * The handles that this run has scheduled in full, since a killed run may have left half, and
+ * what each depended on at the time.
+ */
+const scheduledUnder = new Map<string, string>();
+
+/** When this changes, the system's copy of the reminder may be out of date. */
+function circumstancesOf({ kind }: Reminder): string {
+  const { dayEndsAtMs, visits } = useDevice.getState();
+  // Android fixes each alarm's instant when it is scheduled, so a new zone needs a new request.
+  if (kind === 'time') return `offset ${new Date(dayEndsAtMs).getTimezoneOffset()}`;
+  // Android drops its geofences without a word if location is switched off for a moment.
+  return `visit ${visits}`;
 }
 
-/** Makes the system's list equal ours. */
+function enableNewlyPermitted(access: ReminderAccess) {
+  for (const { id, kind, awaitingPermission } of reminders.all()) {
+    if (awaitingPermission && isPermitted(kind, access)) {
+      void reminders.edit(id, { enabled: true, awaitingPermission: false });
+    }
+  }
+}
+
+async function cancel(handle: string) {
+  scheduledUnder.delete(handle);
+  await reminderScheduler.cancel(handle);
+}
+
+async function schedule(reminder: Reminder) {
+  const circumstances = circumstancesOf(reminder);
+  scheduledUnder.delete(handleOf(reminder));
+  scheduledUnder.set(await reminderScheduler.schedule(reminder), circumstances);
+}
+
+function noteHandles(wantedHandles: string[]) {
+  for (const reminder of reminders.all()) {
+    const handle = handleOf(reminder);
+    const isScheduled = wantedHandles.includes(handle) && scheduledUnder.has(handle);
+    const osNotificationId = isScheduled ? handle : null;
+    if (reminder.osNotificationId !== osNotificationId) {
+      void reminders.annotate(reminder.id, { osNotificationId });
+    }
+  }
+}
+
+async function matchSystem() {
+  const access = await checkAccess();
+  enableNewlyPermitted(access);
+
+  const held = await reminderScheduler.scheduled();
+  const { proUnlocked } = settings.get();
+  const { pendingLimit } = reminderScheduler;
+  const { active } = activityOf(reminders.all(), { access, proUnlocked, pendingLimit });
+  const wantedHandles = active.map(handleOf);
+
+  const isUpToDate = (reminder: Reminder) =>
+    held.includes(handleOf(reminder)) &&
+    scheduledUnder.get(handleOf(reminder)) === circumstancesOf(reminder);
+  const toCancel = held.filter((handle) => !wantedHandles.includes(handle));
+  const toSchedule = active.filter((reminder) => !isUpToDate(reminder));
+
+  // Cancelling comes first, which makes room under the system's limit.
+  const steps = [() => tryEach(toCancel, cancel), () => tryEach(toSchedule, schedule)];
+  try {
+    await tryEach(steps, (step) => step());
+  } finally {
+    noteHandles(wantedHandles);
+  }
+}
+
+/** Makes the system's notifications and geofences equal ours. */
 export function connectReminders() {
-  /** Scheduled in full during this run, and in which zone. A killed run may have left half. */
-  const scheduledIn = new Map<string, number>();
-
-  follow([reminders.use, settings.collection.use], async () => {
-    const granted = await checkPermissions();
-    for (const { id, kind, awaitingPermission } of reminders.all()) {
-      if (awaitingPermission && isPermitted(kind, granted)) {
-        void reminders.edit(id, { enabled: true, awaitingPermission: false });
-      }
-    }
-
-    const held = await reminderScheduler.scheduled();
-    const wanted = new Map(activeReminders(granted).map((each) => [handleOf(each), each]));
-    // Android fixes each alarm's instant when it is scheduled, so a new zone needs a new request.
-    const zone = new Date(useDevice.getState().dayEndsAtMs).getTimezoneOffset();
-
-    try {
-      await tryEach(
-        new Set([...held.filter((each) => !wanted.has(each)), ...wanted.keys()]),
-        async (handle) => {
-          const reminder = wanted.get(handle);
-          if (reminder && held.includes(handle) && scheduledIn.get(handle) === zone) return;
-          scheduledIn.delete(handle);
-          if (reminder) scheduledIn.set(await reminderScheduler.schedule(reminder), zone);
-          else await reminderScheduler.cancel(handle);
-        },
-      );
-    } finally {
-      for (const reminder of reminders.all()) {
-        const handle = handleOf(reminder);
-        const osNotificationId = wanted.has(handle) && scheduledIn.has(handle) ? handle : null;
-        if (reminder.osNotificationId === osNotificationId) continue;
-        void reminders.annotate(reminder.id, { osNotificationId });
-      }
-    }
-  });
+  follow([reminders.use, settings.collection.use], matchSystem);
 }

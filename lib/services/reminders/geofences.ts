@@ -7,6 +7,7 @@ import { GEOFENCES_KEY } from '@/lib/storage/format';
 import { place } from '@/lib/storage/schemas';
 import type { LocationReminder } from '@/types/records';
 import { createQueue } from '@/utils/async';
+import { bestEffort, reportFailure } from '@/utils/failures';
 
 import { notifyNow } from './notifications';
 
@@ -85,5 +86,6 @@ async function noteSide({ eventType, region }: Crossing) {
 
 // The system starts this with the app closed, so the entry file imports this module.
 TaskManager.defineTask<Crossing>(TASK, async ({ data, error }) => {
-  if (!error) await inTurn(() => noteSide(data));
+  if (error) reportFailure(error);
+  else await bestEffort(() => inTurn(() => noteSide(data)));
 });

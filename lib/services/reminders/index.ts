@@ -5,17 +5,30 @@ import { Platform } from 'react-native';
 import { handleOf } from '@/lib/reminders/rules';
 
 import { unwatchPlace, watchedPlaces, watchPlace } from './geofences';
-import { cancelWeekly, ensureChannel, onTap, scheduleWeekly, weeklyHandles } from './notifications';
+import {
+  cancelWeekly,
+  ensureChannel,
+  onTap,
+  scheduleWeekly,
+  setQuiet,
+  weeklyHandles,
+} from './notifications';
 import type { ReminderScheduler } from './types';
 
 export const reminderScheduler: ReminderScheduler = {
   // iOS silently drops all but 64. Android throws past 500 alarms for one app.
   pendingLimit: Platform.OS === 'ios' ? 64 : 490,
 
-  permissions: async () => ({
-    notifications: (await Notifications.getPermissionsAsync()).granted,
-    alwaysLocation: (await Location.getBackgroundPermissionsAsync()).granted,
-  }),
+  async access() {
+    const { android } = await Location.getForegroundPermissionsAsync();
+    return {
+      notifications: (await Notifications.getPermissionsAsync()).granted,
+      alwaysLocation: (await Location.getBackgroundPermissionsAsync()).granted,
+      // Without these two, Android registers no geofence and reports no error.
+      preciseLocation: android?.accuracy !== 'coarse',
+      locationOn: await Location.hasServicesEnabledAsync(),
+    };
+  },
 
   async requestPermissions(kind) {
     // Android shows its prompt only once a channel exists.
@@ -43,6 +56,7 @@ export const reminderScheduler: ReminderScheduler = {
   scheduled: async () => [...(await weeklyHandles()), ...(await watchedPlaces())],
 
   onTap,
+  setQuiet,
 
   async currentPlace() {
     if (!(await Location.requestForegroundPermissionsAsync()).granted) return null;

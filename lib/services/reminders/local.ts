@@ -10,7 +10,12 @@ export function createLocalScheduler() {
 
   const scheduler: ReminderScheduler = {
     pendingLimit: Infinity,
-    permissions: async () => ({ notifications: true, alwaysLocation: false }),
+    access: async () => ({
+      notifications: true,
+      alwaysLocation: false,
+      preciseLocation: true,
+      locationOn: true,
+    }),
     requestPermissions: async () => {},
     async schedule(reminder) {
       calls.push({ call: 'schedule', handle: handleOf(reminder) });
@@ -27,6 +32,7 @@ export function createLocalScheduler() {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
+    setQuiet: () => {},
     currentPlace: async () => null,
   };
   const fire = () => listeners.forEach((listener) => listener(SESSION_LINK));

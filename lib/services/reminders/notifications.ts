@@ -13,11 +13,17 @@ const contentFor = (label: string) => ({
   sound: true,
 });
 
+let isQuiet = false;
+
+export function setQuiet(quiet: boolean) {
+  isQuiet = quiet;
+}
+
 // Without a handler, a reminder that falls due while the app is open is not shown at all.
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
-    shouldShowBanner: true,
-    shouldShowList: true,
+    shouldShowBanner: !isQuiet,
+    shouldShowList: !isQuiet,
     shouldPlaySound: false,
     shouldSetBadge: false,
   }),
@@ -68,11 +74,18 @@ export const notifyNow = (label: string) =>
     trigger: Platform.OS === 'android' ? { channelId } : null,
   });
 
+/** Android reports any launch intent with extras as the tap of a push, which the app never sends. */
+function isTapOnReminder({ actionIdentifier, notification }: Notifications.NotificationResponse) {
+  const { trigger } = notification.request;
+  const isPush = !!trigger && 'type' in trigger && trigger.type === 'push';
+  return actionIdentifier === Notifications.DEFAULT_ACTION_IDENTIFIER && !isPush;
+}
+
 let lastTap = '';
 
 export function onTap(listener: (link: string) => void) {
   function handle(response: Notifications.NotificationResponse | null) {
-    if (response?.actionIdentifier !== Notifications.DEFAULT_ACTION_IDENTIFIER) return;
+    if (!response || !isTapOnReminder(response)) return;
     // A tap that launches the app can arrive both as the last response and as an event.
     const tap = `${response.notification.request.identifier} ${response.notification.date}`;
     Notifications.clearLastNotificationResponse();

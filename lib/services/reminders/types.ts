@@ -1,11 +1,11 @@
+import type { ReminderAccess } from '@/lib/reminders/access';
 import type { Coordinates } from '@/lib/reminders/coordinates';
-import type { ReminderPermissions } from '@/lib/reminders/rules';
 import type { Reminder } from '@/types/records';
 
 export interface ReminderScheduler {
   /** How many notifications the system keeps scheduled. */
   pendingLimit: number;
-  permissions(): Promise<ReminderPermissions>;
+  access(): Promise<ReminderAccess>;
   /** Asks for what this kind of reminder needs. */
   requestPermissions(kind: Reminder['kind']): Promise<void>;
   /** Returns the reminder's osNotificationId. Scheduling it again adds nothing. */
@@ -15,6 +15,8 @@ export interface ReminderScheduler {
   scheduled(): Promise<string[]>;
   /** Gives the link of each tapped notification once, including a tap that launched the app. */
   onTap(listener: (link: string) => void): () => void;
+  /** While quiet, a reminder that falls due with the app open is not shown. */
+  setQuiet(isQuiet: boolean): void;
   /** Null if the user does not allow it. */
   currentPlace(): Promise<Coordinates | null>;
 }
