@@ -14,7 +14,7 @@ export function GoalCard() {
   const minutes = useGoalMinutes();
   const [typed, setTyped] = useState<string | null>(null);
   const reading = readNumber(typed ?? String(minutes), LIMITS.dailyMinutes);
-  const { dialog } = useLeaveGuard(reading.value !== minutes);
+  useLeaveGuard(reading.value !== minutes);
 
   function save() {
     if (reading.value === undefined) return;
@@ -35,7 +35,6 @@ export function GoalCard() {
         hint={`A day joins your streak at ${counted(minutes, 'minute')}. A new goal applies to past days too.`}
       />
       {typed !== null && <Button label="Save goal" onPress={save} />}
-      {dialog}
     </Card>
   );
 }

@@ -7,11 +7,11 @@ import { Screen } from '@/components/shell/Screen';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Choice, ONE_TO_FIVE } from '@/components/ui/Choice';
-import { useConfirm } from '@/components/ui/confirm';
 import { Field } from '@/components/ui/Field';
 import { Loading } from '@/components/ui/Message';
 import { dayText } from '@/lib/practice/days';
 import { blankEntry, deleteEntry, drafts, journal, saveEntry } from '@/stores/journalStore';
+import { askUser } from '@/stores/questionStore';
 import { sessions } from '@/stores/sessionStore';
 import { LIMITS } from '@/types/limits';
 import { characterCount, readText } from '@/utils/typed';
@@ -27,7 +27,6 @@ function Editor({ id = '', sessionId }: { id?: string; sessionId?: string }) {
   const [exists] = useState(() => !!journal.find(initial.id));
   const { entry, change, finish, isUnsaved } = useDraft(initial);
   const [wasSubmitted, setSubmitted] = useState(false);
-  const { dialog, ask } = useConfirm();
   const text = readText(entry.text, LIMITS.journalLength);
   const session = sessions.find(entry.sessionId ?? '');
 
@@ -42,13 +41,14 @@ function Editor({ id = '', sessionId }: { id?: string; sessionId?: string }) {
     if (text.value !== undefined) leaveAfter(() => saveEntry({ ...entry, text: text.value }));
   }
 
-  const confirm = (verb: string, what: string, action: () => Promise<unknown>) => () =>
-    ask({
+  const confirm = (verb: string, what: string, action: () => Promise<unknown>) => async () => {
+    const question = {
       title: `${verb} ${what}?`,
       text: 'This cannot be undone.',
       confirmLabel: verb,
-      onConfirm: () => leaveAfter(action),
-    });
+    };
+    if (await askUser(question)) leaveAfter(action);
+  };
 
   return (
     <Screen
@@ -105,7 +105,6 @@ function Editor({ id = '', sessionId }: { id?: string; sessionId?: string }) {
           onPress={confirm('Delete', 'this entry', () => deleteEntry(entry.id))}
         />
       )}
-      {dialog}
     </Screen>
   );
 }

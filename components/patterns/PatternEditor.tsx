@@ -17,6 +17,7 @@ import { copyName, patternFormOf, previewText, readPatternForm } from '@/lib/bre
 import { countsText, PHASE_LABELS, TRACK_NAMES } from '@/lib/breathing/patterns';
 import { OWN_PATTERN, withClassic } from '@/lib/practice/unlock';
 import { newPattern, patterns } from '@/stores/patternStore';
+import { askUser } from '@/stores/questionStore';
 import { END_MODES, PHASES, TRACK_IDS, type Pattern } from '@/types/records';
 import { capitalised } from '@/utils/words';
 
@@ -50,16 +51,16 @@ export function PatternEditor() {
     form.leave();
   }
 
-  const confirmDelete = () =>
-    form.ask({
+  async function confirmDelete() {
+    const isConfirmed = await askUser({
       title: `Delete ${pattern.name}?`,
       text: 'Sessions that used it stay as they are.',
       confirmLabel: 'Delete',
-      onConfirm() {
-        void patterns.remove(pattern.id);
-        form.leave();
-      },
     });
+    if (!isConfirmed) return;
+    void patterns.remove(pattern.id);
+    form.leave();
+  }
 
   const duplicate = () => router.replace({ pathname: '/pattern', params: { copyOf: pattern.id } });
 
@@ -132,7 +133,6 @@ export function PatternEditor() {
           )}
         </View>
       )}
-      {form.dialog}
     </Screen>
   );
 }

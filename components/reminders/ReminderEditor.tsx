@@ -11,6 +11,7 @@ import { useLock } from '@/components/unlock/useLock';
 import { WEEK_ORDER, weekdayName } from '@/lib/practice/days';
 import { readReminderForm, reminderFormOf } from '@/lib/reminders/form';
 import { TRIGGER_LABELS } from '@/lib/reminders/rules';
+import { askUser } from '@/stores/questionStore';
 import { reminders, saveReminder } from '@/stores/reminderStore';
 import { TRIGGERS } from '@/types/records';
 
@@ -44,16 +45,16 @@ export function ReminderEditor() {
     else form.leave();
   }
 
-  const confirmDelete = () =>
-    form.ask({
+  async function confirmDelete() {
+    const isConfirmed = await askUser({
       title: 'Delete this reminder?',
       text: 'It will not ring again.',
       confirmLabel: 'Delete',
-      onConfirm() {
-        void reminders.remove(id);
-        form.leave();
-      },
     });
+    if (!isConfirmed) return;
+    void reminders.remove(id);
+    form.leave();
+  }
 
   return (
     <Screen
@@ -121,7 +122,6 @@ export function ReminderEditor() {
       {existing && (
         <Button look="danger" icon="trash-2" label="Delete reminder" onPress={confirmDelete} />
       )}
-      {form.dialog}
     </Screen>
   );
 }

@@ -1,71 +1,65 @@
 import { router } from 'expo-router';
 
 import { RowGroup } from '@/components/ui/Card';
-import { useConfirm } from '@/components/ui/confirm';
 import { Row } from '@/components/ui/Row';
 import { deleteAllData, exportSetAside } from '@/stores/allData';
 import { exportJournal, journal } from '@/stores/journalStore';
 import { showNotice } from '@/stores/noticeStore';
+import { askUser } from '@/stores/questionStore';
 import { useStorage } from '@/stores/storageStore';
+import { reportFailure } from '@/utils/failures';
 import { counted } from '@/utils/words';
 
 const orTell = (action: () => Promise<void>, failure: string) => () =>
-  void action().catch(() => showNotice(failure));
+  void action().catch((error: unknown) => {
+    reportFailure(error);
+    showNotice(failure);
+  });
 
 const EXPORT_FAILED = 'The file could not be exported. Free some storage space and try again.';
 
 export function YourData() {
   const { records, loaded } = journal.use();
   const hasSetAside = useStorage((state) => state.hasSetAside);
-  const { dialog, ask } = useConfirm();
   const canExport = loaded && records.length > 0;
 
-  const confirmDelete = () =>
-    ask({
+  async function confirmDelete() {
+    const isConfirmed = await askUser({
       title: 'Delete all data?',
       text: 'Your sessions, journal, patterns, reminders, badges, settings and Pro unlock are removed from this device for good. Samples already in the health store stay there.',
       confirmLabel: 'Delete everything',
-      onConfirm: orTell(async () => {
-        // So that accepting the safety notice again leads to Home.
-        router.navigate('/');
-        await deleteAllData();
-      }, 'Your data could not be deleted. Please try again.'),
     });
+    if (!isConfirmed) return;
+    // So that accepting the safety notice again leads to Home.
+    router.navigate('/');
+    orTell(deleteAllData, 'Your data could not be deleted. Please try again.')();
+  }
 
   return (
-    <>
-      <RowGroup title="Your data" note="There is no account. Everything stays on this device.">
+    <RowGroup title="Your data" note="There is no account. Everything stays on this device.">
+      <Row
+        icon="share"
+        title="Export journal"
+        detail={
+          canExport
+            ? `${counted(records.length, 'entry', 'entries')}, as a text file`
+            : loaded
+              ? 'No entries yet'
+              : 'Loading…'
+        }
+        chevron={false}
+        onPress={canExport ? orTell(exportJournal, EXPORT_FAILED) : undefined}
+      />
+      {hasSetAside && (
         <Row
-          icon="share"
-          title="Export journal"
-          detail={
-            canExport
-              ? `${counted(records.length, 'entry', 'entries')}, as a text file`
-              : loaded
-                ? 'No entries yet'
-                : 'Loading…'
-          }
+          icon="archive"
+          title="Export set-aside data"
+          detail="Records that were found damaged, as they were"
           chevron={false}
-          onPress={canExport ? orTell(exportJournal, EXPORT_FAILED) : undefined}
+          onPress={orTell(exportSetAside, EXPORT_FAILED)}
         />
-        {hasSetAside && (
-          <Row
-            icon="archive"
-            title="Export set-aside data"
-            detail="Records that were found damaged, as they were"
-            chevron={false}
-            onPress={orTell(exportSetAside, EXPORT_FAILED)}
-          />
-        )}
-        <Row
-          danger
-          icon="trash-2"
-          title="Delete all data"
-          chevron={false}
-          onPress={confirmDelete}
-        />
-      </RowGroup>
-      {dialog}
-    </>
+      )}
+      <Row danger icon="trash-2" title="Delete all data" chevron={false} onPress={confirmDelete} />
+    </RowGroup>
   );
 }

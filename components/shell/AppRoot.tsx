@@ -12,6 +12,7 @@ import { usePalette } from '@/lib/theme/usePalette';
 import { acceptSafetyNotice, settings } from '@/stores/settingsStore';
 import { useStorage } from '@/stores/storageStore';
 
+import { QuestionDialog } from './QuestionDialog';
 import { StorageBarrier } from './StorageBarrier';
 import { useIncomingLinks } from './useIncomingLinks';
 
@@ -53,6 +54,7 @@ export function AppRoot() {
       <StatusBar style="auto" />
       <View className="flex-1 bg-background">
         <Gate />
+        <QuestionDialog />
         <PortalHost />
       </View>
     </ThemeProvider>

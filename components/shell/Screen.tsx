@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 
+import { AboveKeyboard } from './AboveKeyboard';
 import { goBack } from './navigation';
 import { Notices } from './Notices';
 import { PageScroll } from './PageScroll';
@@ -30,8 +31,7 @@ export function Screen({ title, place = 'pushed', footer, overlay, isList, child
   const padding = { paddingTop: insets.top, paddingBottom: place === 'tab' ? 0 : insets.bottom };
   return (
     <View className="flex-1 bg-background" style={padding}>
-      {/* Android draws edge to edge and no longer resizes the window, so it needs padding too. */}
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <AboveKeyboard>
         <View className="min-h-14 justify-center border-b border-border">
           <Text
             role="heading"
@@ -64,7 +64,7 @@ export function Screen({ title, place = 'pushed', footer, overlay, isList, child
           {overlay}
         </View>
         {footer && <View className={`${PAGE} gap-2 pt-2`}>{footer}</View>}
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </View>
   );
 }

@@ -9,9 +9,7 @@ export function useForm<Values extends object>(initial: Values) {
   const [values, setValues] = useState(initial);
   const [wasSubmitted, setSubmitted] = useState(false);
   const [isDone, setDone] = useState(false);
-  const { dialog, ask } = useLeaveGuard(
-    !isDone && JSON.stringify(values) !== JSON.stringify(pristine),
-  );
+  useLeaveGuard(!isDone && JSON.stringify(values) !== JSON.stringify(pristine));
 
   // After the render that lifts the guard.
   useEffect(() => {
@@ -20,8 +18,6 @@ export function useForm<Values extends object>(initial: Values) {
 
   return {
     values,
-    dialog,
-    ask,
     wasSubmitted,
     noteSubmitted: () => setSubmitted(true),
     leave: () => setDone(true),

@@ -1,20 +1,18 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useNavigation } from 'expo-router';
 
-import { useConfirm } from '@/components/ui/confirm';
+import { askUser } from '@/stores/questionStore';
 
-/** Asks before a screen with unsaved changes is left. Render the dialog that it returns. */
+/** Asks before a screen with unsaved changes is left. */
 export function useLeaveGuard(hasChanges: boolean) {
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  usePreventRemove(hasChanges, ({ data }) =>
-    confirm.ask({
+  usePreventRemove(hasChanges, async ({ data }) => {
+    const isConfirmed = await askUser({
       title: 'Discard your changes?',
       text: 'They have not been saved.',
       confirmLabel: 'Discard',
       cancelLabel: 'Keep editing',
-      onConfirm: () => navigation.dispatch(data.action),
-    }),
-  );
-  return confirm;
+    });
+    if (isConfirmed) navigation.dispatch(data.action);
+  });
 }

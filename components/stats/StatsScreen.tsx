@@ -4,11 +4,11 @@ import { FlatList } from 'react-native';
 import { PAGE, Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { useConfirm } from '@/components/ui/confirm';
 import { Loading } from '@/components/ui/Message';
 import { Row } from '@/components/ui/Row';
 import { countsText } from '@/lib/breathing/patterns';
 import { dayText } from '@/lib/practice/days';
+import { askUser } from '@/stores/questionStore';
 import { sessions } from '@/stores/sessionStore';
 import type { Session } from '@/types/records';
 import { newestFirst } from '@/utils/order';
@@ -29,15 +29,15 @@ const detailText = ({ durationSec, cycles, patternSnapshot, calmRating }: Sessio
 export function StatsScreen() {
   const { records, loaded } = sessions.use();
   const history = useMemo(() => newestFirst(records, 'startedAt'), [records]);
-  const { dialog, ask } = useConfirm();
 
-  const confirmDelete = (session: Session) =>
-    ask({
+  async function confirmDelete(session: Session) {
+    const isConfirmed = await askUser({
       title: 'Delete this session?',
       text: `${whenText(session)}. Your streak may change. Its health sample goes with it; its journal note stays.`,
       confirmLabel: 'Delete',
-      onConfirm: () => void sessions.remove(session.id),
     });
+    if (isConfirmed) void sessions.remove(session.id);
+  }
 
   return (
     <Screen title="Stats" place="tab" isList>
@@ -69,7 +69,6 @@ export function StatsScreen() {
       ) : (
         <Loading />
       )}
-      {dialog}
     </Screen>
   );
 }

@@ -1,25 +1,29 @@
 import * as AlertDialog from '@rn-primitives/alert-dialog';
-import { useState } from 'react';
-import { ScrollView } from 'react-native';
+import { usePathname } from 'expo-router';
+import { useEffect } from 'react';
+import { Keyboard, ScrollView } from 'react-native';
 
-import { Button } from './Button';
-import { Text } from './Text';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { answerQuestion, cancelQuestion, useQuestion } from '@/stores/questionStore';
 
-interface Question {
-  title: string;
-  text: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  onConfirm(): void;
-}
+export function QuestionDialog() {
+  const { question } = useQuestion();
+  const pathname = usePathname();
 
-/** A question before something is destroyed. Render `dialog`, and call `ask` to show it. */
-export function useConfirm() {
-  const [question, setQuestion] = useState<Question | null>(null);
-  const close = () => setQuestion(null);
+  // A question is about the screen that asked it.
+  useEffect(() => {
+    cancelQuestion();
+  }, [pathname]);
 
-  const dialog = question && (
-    <AlertDialog.Root open onOpenChange={(open) => open || close()} className="absolute">
+  // The keyboard would cover the buttons.
+  useEffect(() => {
+    if (question) Keyboard.dismiss();
+  }, [question]);
+
+  if (!question) return null;
+  return (
+    <AlertDialog.Root open onOpenChange={cancelQuestion} className="absolute">
       <AlertDialog.Portal>
         <AlertDialog.Overlay className="absolute inset-0 items-center justify-center bg-scrim p-4 web:fixed">
           <AlertDialog.Content className="max-h-full w-full max-w-sm rounded-2xl border border-border bg-card web:max-h-[90vh]">
@@ -31,12 +35,9 @@ export function useConfirm() {
                 <Text className="mb-2 text-subtle">{question.text}</Text>
               </AlertDialog.Description>
               <Button
-                look="danger"
+                look={question.isHarmless ? 'primary' : 'danger'}
                 label={question.confirmLabel}
-                onPress={() => {
-                  close();
-                  question.onConfirm();
-                }}
+                onPress={() => answerQuestion(true)}
               />
               <AlertDialog.Cancel asChild>
                 <Button look="outline" label={question.cancelLabel ?? 'Cancel'} />
@@ -47,6 +48,4 @@ export function useConfirm() {
       </AlertDialog.Portal>
     </AlertDialog.Root>
   );
-
-  return { dialog, ask: (next: Question) => setQuestion(next) };
 }
