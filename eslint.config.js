@@ -58,7 +58,7 @@ module.exports = defineConfig([
     languageOptions: {
       globals: globalsNamed([
         ...['jest', 'describe', 'test', 'expect', 'beforeEach', 'afterEach'],
-        ...['phone', 'setTimeZone'],
+        ...['phone', 'setTimeZone', 'expectFailures'],
       ]),
     },
   },

@@ -20,6 +20,7 @@ function project(displayName, platform, folder, setup = []) {
     testEnvironment: '<rootDir>/tests/support/environment.js',
     setupFilesAfterEnv: ['<rootDir>/tests/support/properties.js', ...setup],
     moduleNameMapper: { ...base.moduleNameMapper, '\\.css$': '<rootDir>/tests/support/empty.js' },
+    transform: { '\\.(wav|mp3)$': '<rootDir>/tests/support/fileName.js', ...base.transform },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED.join('|')})`,
       '/node_modules/react-native-reanimated/plugin/',
@@ -27,7 +28,7 @@ function project(displayName, platform, folder, setup = []) {
   };
 }
 
-const PHONE = ['<rootDir>/tests/support/phone/install.js'];
+const PHONE = ['<rootDir>/tests/support/failures.js', '<rootDir>/tests/support/phone/install.js'];
 
 module.exports = {
   // The first test of a run transpiles React Native.

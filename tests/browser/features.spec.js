@@ -215,7 +215,7 @@ test('a tour with everything turned on makes no request beyond the app’s own f
   const isOwn = (request) =>
     request.method() === 'GET' && ownFile.test(request.url().replace(origin, ''));
   expect(requests.filter((request) => !isOwn(request)).map((request) => request.url())).toEqual([]);
-  expect(requests.some((request) => request.url().endsWith('.wav'))).toBe(true);
+  expect(requests.some((request) => request.url().endsWith('.mp3'))).toBe(true);
 });
 
 test('every widget state fits every size', async ({ page }) => {

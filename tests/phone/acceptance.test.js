@@ -19,7 +19,7 @@ import {
   textOf,
   type,
 } from '../support/app';
-import { dueNow, responseTo } from '../support/phone/reminders';
+import { dueNow, pickTime, responseTo } from '../support/phone/reminders';
 import { emit } from '../support/phone/state';
 import { androidWidget, iosWidget, MEDIUM } from '../support/phone/widgets';
 
@@ -175,7 +175,7 @@ test('9. Time reminder', async () => {
   await tap('Goals & reminders');
   await tap('New reminder');
   if (!IS_IOS) await tap(/^8:00/);
-  await act(() => phone.timePicker.onChange({ type: 'set' }, new Date(Date.now() + 60_000)));
+  await act(() => pickTime(9, 1));
   await tap('Save');
 
   expect(dueNow()).toEqual([]);

@@ -46,6 +46,7 @@ test('a badge keeps its date, and stays hidden while game features are off', asy
 
 test('reports wait for the network and are retried after a failure', async () => {
   store({ ...sessionsOf(1, 30), settings: { gameOn: true } });
+  expectFailures(/Timed out/);
   phone.online = false;
   const { gameNetwork } = await boot();
   const report = jest.spyOn(gameNetwork, 'report').mockRejectedValueOnce(new Error('Timed out'));

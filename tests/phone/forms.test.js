@@ -1,4 +1,4 @@
-import { fire, launch, screen, shows, store, stored, tap, type } from '../support/app';
+import { act, fire, IS_IOS, launch, screen, shows, store, stored, tap, type } from '../support/app';
 
 test('a goal that was typed and not saved is not dropped without a question', async () => {
   store();
@@ -37,3 +37,34 @@ test('when the keyboard shrinks the page, the focused field is scrolled into vie
     await fire(page, 'layout', { nativeEvent: { layout: { height } } });
   expect(ScrollView.prototype.scrollTo.mock.calls).toEqual([[{ y: 284 }]]);
 });
+
+test('a question puts the keyboard away, so that its buttons can be reached', async () => {
+  store();
+  await launch();
+  const dismiss = jest.spyOn(require('react-native').Keyboard, 'dismiss');
+  await tap('Change pace and length');
+  await type('Number of minutes', '7');
+  await tap('Back');
+  expect(shows('Discard your changes?')).toBe(true);
+  expect(dismiss).toHaveBeenCalled();
+});
+
+if (!IS_IOS) {
+  test('no gap stays where the keyboard was', async () => {
+    store();
+    await launch();
+    const { DeviceEventEmitter, KeyboardAvoidingView, StyleSheet } = require('react-native');
+    const page = () => screen().UNSAFE_getByType(KeyboardAvoidingView).children[0];
+    const gap = () => StyleSheet.flatten(page().props.style).paddingBottom;
+    const keyboard = (event, screenY) =>
+      act(() => DeviceEventEmitter.emit(event, { endCoordinates: { screenY } }));
+    const layout = { y: 40, height: 760 };
+    await act(() => page().props.onLayout({ persist() {}, nativeEvent: { layout } }));
+
+    await keyboard('keyboardDidShow', 500);
+    expect(gap()).toBe(300);
+    // ReactRootView.java sends the window's height less the system bars, not its bottom edge.
+    await keyboard('keyboardDidHide', 760);
+    expect(gap()).toBe(0);
+  });
+}

@@ -15,6 +15,7 @@ import {
 } from '../support/app';
 
 const busy = () => {
+  expectFailures(/is busy/);
   throw new Error('The health store is busy.');
 };
 
@@ -95,9 +96,30 @@ test('access withdrawn in system settings turns it off', async () => {
   ]);
 });
 
-if (!IS_IOS) {
+test('a sample that the user has already removed counts as deleted', async () => {
+  const app = await withHealthOn();
+  await practise(app, 60);
+  await practise(app, 70);
+  phone.health.samples.delete(app.sessions.all().at(-1).healthSampleId);
+  await deleteLatest(app);
+  expect(stored('sessions').at(-1)).toMatchObject({ deleted: true, healthSampleId: null });
+  expect([...phone.health.samples.values()]).toMatchObject([{ seconds: 60 }]);
+});
+
+if (IS_IOS) {
+  test('a sample that 0.1.0 wrote is deleted with its session', async () => {
+    const healthSampleId = 'boxbreath-1803884400000';
+    store({ sessions: [{ ...sessionOn('2027-03-01', 300), healthSynced: true, healthSampleId }] });
+    phone.granted.health = true;
+    phone.health.samples.set('uuid', { seconds: 300 });
+    phone.health.metadata.set('uuid', { HKSyncIdentifier: healthSampleId, HKSyncVersion: 1 });
+    await deleteLatest(await boot());
+    expect(phone.health.samples.size).toBe(0);
+  });
+} else {
   test('a Health Connect without mindfulness records says so', async () => {
     const app = await withHealthOn();
+    expectFailures(/Unsupported/);
     phone.health.before = () => {
       throw Object.assign(new Error('Unsupported'), { code: 'SDK_VERSION_ERROR' });
     };

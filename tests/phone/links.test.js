@@ -17,7 +17,7 @@ import {
   textOf,
   type,
 } from '../support/app';
-import { responseTo } from '../support/phone/reminders';
+import { RESPONSE_TO_EXTRAS, responseTo } from '../support/phone/reminders';
 import { emit } from '../support/phone/state';
 
 const START_LINK = 'boxbreath://session';
@@ -186,6 +186,15 @@ test('a reminder tap that launches the app starts a session once', async () => {
 });
 
 if (!IS_IOS) {
+  test('a launcher that adds extras to the icon’s intent starts no session', async () => {
+    store();
+    phone.lastResponse = RESPONSE_TO_EXTRAS;
+    await launch();
+    await act(() => emit('response', RESPONSE_TO_EXTRAS), 100);
+    expect(isOn('home-start')).toBe(true);
+    expect(phone.haptics).toEqual([]);
+  });
+
   test('a launch link that is slow to arrive is not lost', async () => {
     store();
     phone.launchLinkDelayMs = 800;

@@ -11,7 +11,7 @@ import {
   stored,
   tap,
 } from '../support/app';
-import { moveTo } from '../support/phone/reminders';
+import { moveTo, switchLocation } from '../support/phone/reminders';
 
 const MON_TO_SAT = { kind: 'time', label: '', time: '07:30', weekdays: [1, 2, 3, 4, 5, 6] };
 const HERE = {
@@ -83,7 +83,11 @@ test('refused permission shows inactive reminders and the banner, until it is gr
   await withReminders(MON_TO_SAT);
   await launch('boxbreath://settings');
   await tap('Goals & reminders');
-  const state = () => [shows(/Notifications are off/), shows(/^Inactive/), phone.pending.size];
+  const state = () => [
+    shows(/Notifications are off/),
+    shows(/^Inactive: notifications are off/),
+    phone.pending.size,
+  ];
   expect([...state(), stored('reminders')[0].enabled]).toEqual([true, true, 0, false]);
 
   for (const granted of [true, false]) {
@@ -150,4 +154,57 @@ test('the current place fills the form', async () => {
   expect(stored('reminders')).toMatchObject([
     { enabled: true, lat: 51.5, lng: -0.12, trigger: 'exit' },
   ]);
+});
+
+test('a reminder that falls due during a session shows no banner', async () => {
+  const app = await withReminders(MON_TO_SAT);
+  const showsBanner = async () =>
+    (await phone.notificationHandler.handleNotification()).shouldShowBanner;
+  await act(app.openSession);
+  await act(app.runSession);
+  expect(await showsBanner()).toBe(false);
+  await act(app.stopSession);
+  expect(await showsBanner()).toBe(true);
+});
+
+async function inSystemSettings(change) {
+  await setAppState('background');
+  change();
+  await setAppState('active');
+}
+
+const OBSTACLES = [
+  ['location is switched off', switchLocation],
+  ['location is only approximate', (isFine) => (phone.accuracy = isFine ? 'fine' : 'coarse')],
+];
+
+// expo-location does not tell whether iOS gives only an approximate location.
+test.each(IS_IOS ? OBSTACLES.slice(0, 1) : OBSTACLES)(
+  'a place is inactive while %s, and recovers by itself',
+  async (cause, setWorking) => {
+    await withReminders(HERE);
+    await launch('boxbreath://settings');
+    await tap('Goals & reminders');
+    await inSystemSettings(() => setWorking(false));
+    expect(shows(new RegExp(`^Inactive: ${cause}`))).toBe(true);
+    await inSystemSettings(() => setWorking(true));
+    expect(shows(/^Inactive/)).toBe(false);
+    expect(phone.regions.list).toHaveLength(1);
+  },
+);
+
+test('places are watched again after location was off and on while the app was away', async () => {
+  await withReminders(HERE);
+  await inSystemSettings(() => [false, true].forEach(switchLocation));
+  expect(phone.regions.list).toHaveLength(1);
+  expect(phone.delivered).toEqual([]);
+});
+
+test('a change of time zone schedules each notification again', async () => {
+  await withReminders(MON_TO_SAT);
+  const before = [...phone.pending.values()];
+  await inSystemSettings(() => {});
+  expect([...phone.pending.values()].filter((each) => !before.includes(each))).toEqual([]);
+  await inSystemSettings(() => setTimeZone('America/New_York'));
+  expect([...phone.pending.values()].filter((each) => !before.includes(each))).toHaveLength(6);
 });

@@ -17,10 +17,11 @@ import {
   textOf,
   TODAY,
 } from '../support/app';
-import { newPhone } from '../support/phone/state';
+import { newPhone } from '../support/phone/newPhone';
 
 const OLD = [sessionOn('2027-03-13', 300), sessionOn('2027-03-14', 300)];
 const diskFull = () => {
+  expectFailures(/disk is full/);
   throw new Error('database or disk is full');
 };
 

@@ -98,6 +98,7 @@ test('a recovered session reaches it', async () => {
 test('a widget failure does not harm the save, and is retried', async () => {
   store();
   const app = await boot();
+  expectFailures(/widget host failed/);
   phone.widget.broken = true;
   await practise(app, 120);
   expect([stored('sessions').length, app.useStorage.getState().saveFailed]).toEqual([1, false]);
@@ -168,6 +169,7 @@ if (IS_IOS) {
   ])('a snapshot that is %s shows no false zero', async (_what, spoil, caption) => {
     store({ sessions: THREE_DAYS });
     await boot();
+    expectFailures(/JSON/);
     spoil();
     await refresh();
     expect(shown()).toEqual(showing('–', caption));

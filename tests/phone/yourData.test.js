@@ -59,6 +59,7 @@ test('"Delete all data" leaves a first-launch app, and the health samples', asyn
 test('if deleting fails, it says so and the data is still there', async () => {
   store({ sessions: [sessionOn(TODAY, 300)] });
   await launch('boxbreath://settings');
+  expectFailures(/JSON/);
   phone.beforeWrite = () => JSON.parse('');
   await tap('Delete all data');
   await tap('Delete everything');

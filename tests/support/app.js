@@ -1,5 +1,10 @@
+import { readdirSync } from 'node:fs';
+
 import { storageWith } from '@/scripts/history';
 
+import { startAudioProcess } from './phone/audio';
+import { installHermesDate, resetHermesZone } from './phone/hermesDate';
+import { vibrate } from './phone/senses';
 import { emit, listen } from './phone/state';
 
 export const TODAY = '2027-03-15';
@@ -29,13 +34,16 @@ export async function act(action = () => {}, ms = 0) {
 }
 export const pass = (ms) => act(undefined, ms);
 
-export const resetTimers = (now = Date.now()) =>
+export function resetTimers(now = Date.now()) {
   jest.useFakeTimers({ now, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  installHermesDate();
+}
 
 /** Ends the process with no warning: nothing more reaches the disk, and no timer fires. */
 export async function kill() {
   phone.run += 1;
   phone.listeners.clear();
+  phone.root = null;
   await ui?.cleanup();
   ui = null;
   resetTimers();
@@ -45,36 +53,29 @@ export async function kill() {
 export async function newProcess() {
   await kill();
   jest.resetModules();
+  resetHermesZone();
   const native = require('react-native');
   Object.defineProperty(native.AppState, 'currentState', { get: () => phone.appState });
   native.AppState.addEventListener = listen;
+  native.Vibration.vibrate = vibrate;
   native.BackHandler.addEventListener = listen;
   native.AccessibilityInfo.announceForAccessibility = (text) => phone.spoken.push(text);
   native.AppRegistry.registerHeadlessTask = (name, provider) => phone.tasks.set(name, provider());
+  native.AppRegistry.registerComponent = (_name, provider) => (phone.root = provider());
   native.Linking.getInitialURL = async () => {
     const delayMs = phone.launchLinkDelayMs;
     if (delayMs) await new Promise((resolve) => setTimeout(resolve, delayMs));
     return phone.launchLink;
   };
+  startAudioProcess();
   require('@/background');
 }
 
-const storesOfThisRun = () => ({
-  ...require('@/stores/allData'),
-  ...require('@/stores/badgeStore'),
-  ...require('@/stores/healthStore'),
-  ...require('@/stores/journalStore'),
-  ...require('@/stores/liveSessionStore'),
-  ...require('@/stores/noticeStore'),
-  ...require('@/stores/patternStore'),
-  ...require('@/stores/progressStore'),
-  ...require('@/stores/reminderStore'),
-  ...require('@/stores/sessionStore'),
-  ...require('@/stores/settingsStore'),
-  ...require('@/stores/startup'),
-  ...require('@/stores/storageStore'),
-  ...require('@/stores/unlockStore'),
-});
+const STORE_FILES = readdirSync('stores').filter((name) => name.endsWith('.ts'));
+
+/** Everything that the files in stores/ export. */
+const storesOfThisRun = () =>
+  Object.assign({}, ...STORE_FILES.map((name) => require(`../../stores/${name}`)));
 
 /** Starts the app's stores and listeners, without its screens. */
 export async function boot() {
@@ -84,7 +85,10 @@ export async function boot() {
   return app;
 }
 
-/** Starts the whole app, as from its icon or from `link`. */
+/** The component that the entry file registered, with the props that the native side gives it. */
+const rootWith = (props) => require('react').createElement(phone.root, props);
+
+/** Starts the whole app from its entry file, as from its icon or from `link`. */
 export async function launch(link = null, settleMs = 100, prepare = () => {}) {
   await newProcess();
   prepare();
@@ -93,10 +97,8 @@ export async function launch(link = null, settleMs = 100, prepare = () => {}) {
   ui = require('@testing-library/react-native/pure');
   // Loading the library sets the fake clock back to the real date.
   resetTimers(now);
-  const { createElement } = require('react');
-  const { ExpoRoot } = require('expo-router');
-  const { getMockContext } = require('expo-router/build/testing-library/mock-config');
-  ui.render(createElement(ExpoRoot, { context: getMockContext('./app') }));
+  require('@/index');
+  ui.render(rootWith({}));
   await pass(0);
   await pass(settleMs);
   return storesOfThisRun();
@@ -119,8 +121,26 @@ export const type = (label, text) => fire(ui.screen.getByLabelText(label), 'chan
 export const openLink = (url) => act(() => emit('url', { url }), 50);
 
 export function setAppState(state) {
+  const isLeavingBackground = phone.appState === 'background' && state !== 'background';
   phone.appState = state;
-  return act(() => emit('change', state));
+  return act(() => {
+    // Voltra sets the root's props as the app enters the foreground (NativeVoltra.mm).
+    if (IS_IOS && isLeavingBackground) ui?.screen.update(rootWith({ isHeadless: false }));
+    emit('change', state);
+  });
+}
+
+/** Android destroys the Activity and makes a new one in the same process, as for a new font size. */
+export async function recreateActivity() {
+  // JavaScript hears of the pause late, when the Activity has gone.
+  phone.hasActivity = false;
+  await setAppState('background');
+  await act(() => emit('hostDestroy'));
+  await act(() => ui.screen.unmount());
+  phone.hasActivity = true;
+  ui.render(rootWith({}));
+  await setAppState('active');
+  await pass(100);
 }
 
 export function setOnline(online) {
@@ -139,4 +159,13 @@ export async function practise(app, seconds) {
   app.openSession();
   await act(app.runSession, seconds * 1000);
   await act(app.stopSession);
+}
+
+/** A session at its first instant, without the screens, on these records. */
+export async function running(tables) {
+  store(tables);
+  const app = await boot();
+  app.openSession();
+  await act(app.runSession);
+  return app;
 }

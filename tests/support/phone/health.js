@@ -25,14 +25,22 @@ export const healthKit = () => ({
   saveCategorySample: (type, value, start, end, metadata) =>
     change((samples) => {
       const isMindful = type === 'HKCategoryTypeIdentifierMindfulSession' && value === 0;
-      const id = metadata?.HKSyncVersion === undefined ? unnamed() : metadata.HKSyncIdentifier;
+      // Any other key is kept as plain metadata (WorkoutProxy.swift has the real names).
+      const isVersioned = metadata?.HKMetadataKeySyncVersion !== undefined;
+      const id = isVersioned ? metadata.HKMetadataKeySyncIdentifier : unnamed();
       samples.set(id, { isMindful, seconds: (end - start) / 1000, start: start.toISOString() });
+      phone.health.metadata.set(id, metadata);
       return { uuid: unnamed() };
     }),
-  deleteObjects: (_type, { metadata }) =>
-    change((samples) =>
-      Number(metadata.withMetadataKey === 'HKSyncIdentifier' && samples.delete(metadata.value)),
-    ),
+  deleteObjects: (_type, filter) =>
+    change((samples) => {
+      const matches = (id) =>
+        (filter.OR ?? [filter]).some(
+          ({ metadata }) =>
+            phone.health.metadata.get(id)?.[metadata.withMetadataKey] === metadata.value,
+        );
+      return [...samples.keys()].filter((id) => matches(id) && samples.delete(id)).length;
+    }),
 });
 
 export function healthConnect() {
@@ -70,7 +78,20 @@ export function healthConnect() {
         }),
     ),
     deleteRecordsByUuids: withClient((_type, _uuids, clientIds) =>
-      change((samples) => clientIds.forEach((id) => samples.delete(id))),
+      change((samples) => {
+        // Before Android 14, an unknown id is a RemoteException, as any broken connection is.
+        if (clientIds.every((id) => samples.delete(id))) return true;
+        throw Object.assign(new Error('Request contains invalid UID.'), {
+          code: 'UNDERLYING_ERROR',
+        });
+      }),
+    ),
+    deleteRecordsByTimeRange: withClient((_type, { startTime, endTime }) =>
+      change((samples) => {
+        for (const [id, { start }] of samples) {
+          if (start >= startTime && start < endTime) samples.delete(id);
+        }
+      }),
     ),
   };
 }

@@ -1,6 +1,7 @@
 // Stand-ins for the native side of each library, written from its source. They share `phone`.
 import { kill, resetTimers, START } from '../app';
-import { newPhone } from './state';
+import { resetHermesZone } from './hermesDate';
+import { newPhone } from './newPhone';
 
 jest.mock('@react-native-async-storage/async-storage', () => require('./storage').asyncStorage());
 jest.mock('expo-file-system', () => require('./storage').fileSystem());
@@ -11,7 +12,7 @@ jest.mock('@kingstinct/react-native-healthkit', () => require('./health').health
 jest.mock('react-native-health-connect', () => require('./health').healthConnect());
 jest.mock('expo-haptics', () => require('./senses').haptics());
 jest.mock('expo-keep-awake', () => require('./senses').keepAwake());
-jest.mock('expo-av', () => require('./senses').av());
+jest.mock('expo-av', () => require('./audio').av());
 jest.mock('../../../node_modules/@use-voltra/ios-client/build/commonjs/VoltraModule.js', () =>
   require('./widgets').nativeVoltra(),
 );
@@ -21,6 +22,15 @@ jest.mock('react-native-android-widget/lib/commonjs/AndroidWidget', () =>
 jest.mock('react-native-android-widget/src/AndroidWidget', () =>
   require('./widgets').nativeAndroidWidget(),
 );
+
+// Metro's require.context.
+jest.mock('expo-router/_ctx', () => ({
+  ctx: require('expo-router/build/testing-library/mock-config').getMockContext('./app'),
+}));
+// Fast Refresh and the development tools, which a release build leaves out.
+jest.mock('@expo/metro-runtime', () => ({}));
+jest.mock('expo/src/launch/withDevTools', () => ({ withDevTools: (root) => root }));
+jest.mock('@expo/metro-runtime/error-overlay', () => ({ withErrorOverlay: (root) => root }));
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-sharing', () => ({
@@ -61,5 +71,6 @@ process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 beforeEach(() => {
   global.phone = newPhone();
   resetTimers(START);
+  resetHermesZone();
 });
 afterEach(() => kill());

@@ -1,6 +1,5 @@
-import { ask, listen } from './state';
-
-const isIos = () => require('react-native').Platform.OS === 'ios';
+import { systemClock, systemOffset } from './hermesDate';
+import { ask, isIos, listen } from './state';
 
 export function notifications() {
   const { parseTrigger } = jest.requireActual('expo-notifications/build/scheduleNotificationAsync');
@@ -8,7 +7,7 @@ export function notifications() {
     ...jest.requireActual('expo-notifications/build/Notifications.types'),
     ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
     DEFAULT_ACTION_IDENTIFIER: 'expo.modules.notifications.actions.DEFAULT',
-    setNotificationHandler: () => {},
+    setNotificationHandler: (handler) => (phone.notificationHandler = handler),
     setNotificationChannelAsync: async (id) => void phone.channels.add(id),
     getPermissionsAsync: async () => ({ granted: !!phone.granted.notifications }),
     // Android 13 shows no prompt until a channel exists.
@@ -34,16 +33,33 @@ export function notifications() {
 }
 
 /** The pending notifications that the system would show in this minute. */
-export const dueNow = (now = new Date()) =>
+export const dueNow = (clock = systemClock()) =>
   [...phone.pending.values()].filter(
     ({ trigger: { weekday, hour, minute } }) =>
-      weekday === now.getDay() + 1 && hour === now.getHours() && minute === now.getMinutes(),
+      weekday === clock.getUTCDay() + 1 &&
+      hour === clock.getUTCHours() &&
+      minute === clock.getUTCMinutes(),
   );
 
 export const responseTo = (request) => ({
   actionIdentifier: 'expo.modules.notifications.actions.DEFAULT',
   notification: { date: Date.now(), request },
 });
+
+/** Android reports any launch intent with extras as a tap (NotificationSerializer.java). */
+export const RESPONSE_TO_EXTRAS = {
+  actionIdentifier: 'expo.modules.notifications.actions.DEFAULT',
+  notification: {
+    date: 0,
+    request: { identifier: null, trigger: { type: 'push' }, content: { data: { profile: 0 } } },
+  },
+};
+
+/** Android drops every geofence when location is switched off, and tells no one. */
+export function switchLocation(on) {
+  phone.locationOn = on;
+  if (!on && !isIos() && phone.regions) phone.regions.list = [];
+}
 
 const METRES_PER_DEGREE = 111_000;
 
@@ -70,6 +86,11 @@ export const location = () => ({
   Accuracy: { High: 4 },
   GeofencingEventType: { Enter: 1, Exit: 2 },
   getBackgroundPermissionsAsync: async () => ({ granted: !!phone.granted.alwaysLocation }),
+  getForegroundPermissionsAsync: async () => ({
+    granted: !!phone.granted.location,
+    ...(isIos() ? {} : { android: { accuracy: phone.granted.location ? phone.accuracy : 'none' } }),
+  }),
+  hasServicesEnabledAsync: async () => phone.locationOn,
   requestForegroundPermissionsAsync: async () => ask('location'),
   requestBackgroundPermissionsAsync: async () =>
     phone.granted.location ? ask('alwaysLocation') : { granted: false },
@@ -78,9 +99,11 @@ export const location = () => ({
   async startGeofencingAsync(task, list) {
     if (list.length === 0) throw new Error('Regions array cannot be empty.');
     if (!phone.granted.alwaysLocation) throw new Error('Not authorized to use background location');
-    phone.regions = { task, list };
+    // Without precise location, Android registers nothing and succeeds (GeofencingTaskConsumer.kt).
+    const canWatch = phone.locationOn && (isIos() || phone.accuracy === 'fine');
+    phone.regions = { task, list: canWatch ? list : [] };
     // Both platforms report each region's present side at every registration.
-    list.forEach(report);
+    phone.regions.list.forEach(report);
   },
 });
 
@@ -92,3 +115,11 @@ export const taskManager = () => ({
     phone.regions = null;
   },
 });
+
+/** The system's picker shows and returns a time in the zone that it is given, else the system's. */
+export function pickTime(hour, minute) {
+  const { value, timeZoneName, onChange } = phone.timePicker;
+  const offsetMs = timeZoneName === 'UTC' ? 0 : systemOffset(value.getTime());
+  const clock = new Date(value.getTime() + offsetMs);
+  onChange({ type: 'set' }, new Date(clock.setUTCHours(hour, minute) - offsetMs));
+}

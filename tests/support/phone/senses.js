@@ -1,38 +1,38 @@
+import { isIos, listen } from './state';
+
+/** Milliseconds off and on in turn, from HapticsImpactType.kt and HapticsNotificationType.kt. */
+const ANDROID_TIMINGS = { soft: [0, 50], medium: [0, 43], success: [0, 40, 100, 40] };
+
+const feel = (feeling) => void phone.haptics.push({ feeling, at: performance.now() });
+const feelStyle = async (style) => feel(isIos() ? style : ANDROID_TIMINGS[style]);
+
 export const haptics = () => ({
   ...jest.requireActual('expo-haptics/src/Haptics.types'),
-  impactAsync: async (style) => void phone.haptics.push({ style, at: performance.now() }),
-  notificationAsync: async (style) => void phone.haptics.push({ style, at: performance.now() }),
+  impactAsync: feelStyle,
+  notificationAsync: feelStyle,
 });
 
-export const keepAwake = () => ({
-  activateKeepAwakeAsync: async () => void (phone.awake = true),
-  deactivateKeepAwake: async () => void (phone.awake = false),
-});
+/** React Native's own Vibration, on Android. */
+export const vibrate = (timings) => feel(timings);
 
-async function createAsync(source, initial) {
-  if (phone.audio.broken === 'hangs') return new Promise(() => {});
-  if (phone.audio.broken)
-    throw new Error('Audio focus could not be acquired from the OS at this time.');
-  const state = { source, loaded: true, shouldPlay: false, volume: 1, replays: 0, ...initial };
-  phone.audio.sounds.push(state);
-  const set = async (status) => {
-    if (!state.loaded) throw new Error('Cannot complete operation because sound is not loaded.');
-    Object.assign(state, status);
-  };
+/** From ExpoKeepAwakeManager.kt: the flag is the window's, and is set only for a first tag. */
+export function keepAwake() {
+  const tags = new Set();
+  phone.awake = false;
+  listen('hostDestroy', () => (phone.awake = false));
+  function requireActivity() {
+    if (!phone.hasActivity) throw new Error('The current activity is no longer available');
+  }
   return {
-    sound: {
-      setStatusAsync: set,
-      setVolumeAsync: (volume) => set({ volume }),
-      replayAsync: () => set({ replays: state.replays + 1 }),
-      unloadAsync: async () => Object.assign(state, { loaded: false, shouldPlay: false }),
+    async activateKeepAwakeAsync(tag) {
+      requireActivity();
+      if (tags.size === 0) phone.awake = true;
+      tags.add(tag);
+    },
+    async deactivateKeepAwake(tag) {
+      requireActivity();
+      tags.delete(tag);
+      phone.awake = tags.size > 0;
     },
   };
 }
-
-export const av = () => ({
-  ...jest.requireActual('expo-av/build/Audio.types'),
-  Audio: {
-    setAudioModeAsync: async (mode) => void (phone.audio.mode = mode),
-    Sound: { createAsync },
-  },
-});

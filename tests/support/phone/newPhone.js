@@ -1,0 +1,49 @@
+import { newAudio } from './audio';
+
+/** All that outlives the app's process: its storage, and what the system holds for it. */
+export const newPhone = () => ({
+  /** Counts launches. Storage calls from an earlier one never answer, as after a kill. */
+  run: 0,
+  disk: new Map(),
+  writes: [],
+  /** Asked before each write and read; it may throw, or return 'die'. */
+  beforeWrite: () => {},
+  beforeRead: () => {},
+  listeners: new Map(),
+  /** The component that the entry file registered. */
+  root: null,
+  appState: 'active',
+  online: true,
+  launchLink: null,
+  launchLinkDelayMs: 0,
+  haptics: [],
+  spoken: [],
+  awake: false,
+  audio: newAudio(),
+  hasActivity: true,
+  /** What the user answers when asked, and what has been granted. */
+  answers: { notifications: true, location: true, alwaysLocation: true, health: true },
+  granted: {},
+  asked: [],
+  pending: new Map(),
+  delivered: [],
+  channels: new Set(),
+  lastResponse: null,
+  notificationHandler: null,
+  /** The system's location switch, and Android's choice of precise or approximate. */
+  locationOn: true,
+  accuracy: 'fine',
+  position: { latitude: 51.5, longitude: -0.12 },
+  regions: null,
+  tasks: new Map(),
+  health: {
+    available: true,
+    samples: new Map(),
+    metadata: new Map(),
+    before: () => {},
+    after: () => {},
+  },
+  files: new Map(),
+  shared: [],
+  widget: { timeline: null, placed: [], drawn: new Map(), updates: 0, broken: false },
+});
