@@ -1,20 +1,13 @@
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
-import { destinationOf, followLink } from '@/stores/linkStore';
-import { wait } from '@/utils/async';
+import { connectLinks, linksSettled, takePendingRoute } from '@/stores/linkStore';
 
-const LAUNCH_LINK_PATIENCE_MS = 3000;
+const firstRoute = () => takePendingRoute() ?? '/';
 
-export function redirectSystemPath({ path, initial }: { path: string; initial: boolean }) {
-  if (!initial) {
-    followLink(path);
-    // With no path, the router leaves the link to the app.
-    return '';
-  }
-  if (Platform.OS !== 'android') return destinationOf(path);
-  // On Android the router gives up on the launch link after 150 ms. A slow cold start takes longer,
-  // and the widget's Start would then open Home.
-  return Promise.race([Linking.getInitialURL(), wait(LAUNCH_LINK_PATIENCE_MS)])
-    .catch(() => null)
-    .then((link) => destinationOf(link ?? path));
+/** The app follows links itself, and gives the router only its first screen. */
+export function redirectSystemPath({ initial }: { initial: boolean }) {
+  if (!initial) return '';
+  connectLinks();
+  // On Android the router waits for a promise anyway, and a Start link has a token to check.
+  return Platform.OS === 'android' ? linksSettled().then(firstRoute) : firstRoute();
 }

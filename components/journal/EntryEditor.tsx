@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { goBack } from '@/components/shell/navigation';
 import { SaveFooter } from '@/components/shell/SaveFooter';
 import { Screen } from '@/components/shell/Screen';
+import { useComeBackHere } from '@/components/shell/unsavedForms';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Choice, ONE_TO_FIVE } from '@/components/ui/Choice';
@@ -27,6 +28,7 @@ function Editor({ id = '', sessionId }: { id?: string; sessionId?: string }) {
   const [exists] = useState(() => !!journal.find(initial.id));
   const { entry, change, finish, isUnsaved } = useDraft(initial);
   const [wasSubmitted, setSubmitted] = useState(false);
+  useComeBackHere(isUnsaved);
   const text = readText(entry.text, LIMITS.journalLength);
   const session = sessions.find(entry.sessionId ?? '');
 

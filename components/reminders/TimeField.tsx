@@ -2,11 +2,13 @@ import DateTimePicker, {
   DateTimePickerAndroid,
   type DateTimePickerEvent,
 } from '@react-native-community/datetimepicker';
+import { useFocusEffect } from 'expo-router';
 import { Platform } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Labelled } from '@/components/ui/Field';
 import { timeAsUtcDate, timeOfUtcDate, timeText } from '@/lib/reminders/time';
+import { bestEffort } from '@/utils/failures';
 
 export interface TimeFieldProps {
   value: string;
@@ -14,8 +16,16 @@ export interface TimeFieldProps {
   error?: string;
 }
 
+/** A link can open a session while Android's dialog is up. */
+function closeDialogOnLeaving() {
+  return () => {
+    if (Platform.OS === 'android') void bestEffort(() => DateTimePickerAndroid.dismiss('time'));
+  };
+}
+
 /** The system's own picker: a wheel in the page on iOS, a dialog on Android. */
 export function TimeField({ value, onChange }: TimeFieldProps) {
+  useFocusEffect(closeDialogOnLeaving);
   const picker = {
     mode: 'time' as const,
     value: timeAsUtcDate(value),

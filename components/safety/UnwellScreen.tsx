@@ -1,4 +1,4 @@
-import { goHome } from '@/components/shell/navigation';
+import { leaveSession } from '@/components/shell/navigation';
 import { isLongEnough } from '@/lib/practice/record';
 import type { Session } from '@/types/records';
 import { clockText } from '@/utils/words';
@@ -7,7 +7,7 @@ import { SafetyNotice } from './SafetyNotice';
 
 export const UnwellScreen = ({ session }: { session: Session }) => (
   <SafetyNotice
-    onAccept={goHome}
+    onAccept={leaveSession}
     stopped={
       isLongEnough(session)
         ? `The session has stopped. Its ${clockText(session.durationSec)} of practice is saved.`

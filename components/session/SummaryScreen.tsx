@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { UnwellScreen } from '@/components/safety/UnwellScreen';
-import { goHome } from '@/components/shell/navigation';
+import { leaveSession } from '@/components/shell/navigation';
 import { Screen } from '@/components/shell/Screen';
 import { ToHome } from '@/components/shell/ToHome';
 import { Button } from '@/components/ui/Button';
@@ -78,7 +78,7 @@ export function SummaryScreen() {
           size="large"
           testID="summary-save"
           label={recorded ? 'Save' : 'Done'}
-          onPress={goHome}
+          onPress={leaveSession}
         />
       }
     >

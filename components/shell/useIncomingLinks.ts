@@ -1,15 +1,21 @@
 import { router, useSegments } from 'expo-router';
 import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
 
 import { reminderScheduler } from '@/lib/services/reminders';
 import { followLink, takePendingRoute, useLink } from '@/stores/linkStore';
 
+import { returnToUnsavedForm } from './unsavedForms';
+
 function openPending(isOnTabs: boolean) {
   const route = takePendingRoute();
   if (!route) return;
+  Keyboard.dismiss();
+  if (isOnTabs || route === '/session' || route === '/widget') return router.navigate(route);
+  // So that a form which asks before it closes does so in view.
+  returnToUnsavedForm();
   // From a screen above the tabs, navigating to a tab would stack a second set of them.
-  if (isOnTabs || route === '/session' || route === '/widget') router.navigate(route);
-  else router.dismissTo(route);
+  router.dismissTo(route);
 }
 
 export function useIncomingLinks() {

@@ -3,9 +3,12 @@ import { useNavigation } from 'expo-router';
 
 import { askUser } from '@/stores/questionStore';
 
+import { useComeBackHere } from './unsavedForms';
+
 /** Asks before a screen with unsaved changes is left. */
 export function useLeaveGuard(hasChanges: boolean) {
   const navigation = useNavigation();
+  useComeBackHere(hasChanges);
   usePreventRemove(hasChanges, async ({ data }) => {
     const isConfirmed = await askUser({
       title: 'Discard your changes?',

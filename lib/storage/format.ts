@@ -8,6 +8,7 @@ export const PAGE_CHARACTERS = 16_000;
 const PREFIX = 'boxbreath:';
 export const SNAPSHOT_KEY = `${PREFIX}widget`;
 export const GEOFENCES_KEY = `${PREFIX}geofences`;
+export const TAPS_KEY = `${PREFIX}taps`;
 export const ASIDE_PREFIX = `${PREFIX}aside:`;
 
 export const isOurKey = (key: string) => key.startsWith(PREFIX);
