@@ -6,7 +6,14 @@ import type { Widget } from 'react-native-android-widget';
 
 import { PALETTES } from './lib/theme/palette';
 import { version } from './package.json';
-import { ANDROID_WIDGETS, APP_ID, APP_NAME, IOS_WIDGET_ID, LINK_SCHEME } from './utils/identity';
+import {
+  ANDROID_WIDGETS,
+  APP_ID,
+  APP_NAME,
+  IOS_WIDGET_ID,
+  LINK_SCHEME,
+  type WidgetSize,
+} from './utils/identity';
 import { SMALLEST } from './widgets/android/metrics';
 
 const LOCATION_USE = `${APP_NAME} reminds you to breathe when you arrive at or leave a place that you choose. Your location stays on this phone.`;
@@ -32,7 +39,7 @@ const iosWidget = {
   ],
 };
 
-const androidWidget = (size: 'small' | 'medium', label: string, description: string): Widget => ({
+const androidWidget = (size: WidgetSize, label: string, description: string): Widget => ({
   name: ANDROID_WIDGETS[size],
   label,
   description,
@@ -67,10 +74,7 @@ export default {
       monochromeImage: './assets/images/mark.png',
       backgroundColor: PALETTES.light.primary,
     },
-    permissions: [
-      'android.permission.SCHEDULE_EXACT_ALARM',
-      'android.permission.health.WRITE_MINDFULNESS',
-    ],
+    permissions: ['android.permission.health.WRITE_MINDFULNESS'],
     blockedPermissions: [
       'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -79,8 +83,10 @@ export default {
     ],
   },
   plugins: [
-    // First in the list, so that it runs after the plugins whose additions it removes.
+    // First in the list, so that they run after the plugins whose work they change.
     './plugins/withOfflineApp.ts',
+    './plugins/withExactAlarms.ts',
+    './plugins/withWidgetPlaceholder.ts',
     ['expo-router', { sitemap: false }],
     ['expo-av', { microphonePermission: false }],
     [

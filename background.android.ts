@@ -1,6 +1,8 @@
 import { registerWidgetTaskHandler } from 'react-native-android-widget';
 
 import './lib/services/reminders';
-import { drawFromStorage } from './widgets/android/task';
+import { onAlarm } from './widgets/android/alarm';
+import { handleAlarm, handleWidgetEvent } from './widgets/android/task';
 
-registerWidgetTaskHandler(drawFromStorage);
+registerWidgetTaskHandler(handleWidgetEvent);
+onAlarm(handleAlarm);

@@ -1,13 +1,12 @@
-import { mkdir, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import {
-  withDangerousMod,
   withEntitlementsPlist,
   withGradleProperties,
   withInfoPlist,
   withPlugins,
   type ConfigPlugin,
 } from 'expo/config-plugins';
+
+import { withAndroidFiles } from './androidFiles';
 
 /** AsyncStorage's default of 6 MB would be full within ten years of daily use. */
 const ANDROID_STORAGE_MB = 256;
@@ -27,15 +26,7 @@ const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/ap
 
 /** Only a development build needs the network, to reach Metro. */
 const withoutInternetInRelease: ConfigPlugin = (config) =>
-  withDangerousMod(config, [
-    'android',
-    async (mod) => {
-      const folder = join(mod.modRequest.platformProjectRoot, 'app/src/release');
-      await mkdir(folder, { recursive: true });
-      await writeFile(join(folder, 'AndroidManifest.xml'), RELEASE_MANIFEST);
-      return mod;
-    },
-  ]);
+  withAndroidFiles(config, async () => ({ 'release/AndroidManifest.xml': RELEASE_MANIFEST }));
 
 const withoutPush: ConfigPlugin = (config) =>
   withEntitlementsPlist(config, (mod) => {

@@ -18,13 +18,18 @@ export function createCollection<T extends Row>(name: string, recordSchema: Sche
   const schema: Schema<T | Tombstone> = v.lazy((row) =>
     row instanceof Object && 'deleted' in row ? tombstoneSchema : recordSchema,
   );
-  const use = create(() => ({ records: [] as T[], tombstones: [] as Tombstone[], loaded: false }));
+  const use = create(() => ({
+    records: [] as T[],
+    tombstones: [] as Tombstone[],
+    loaded: false,
+    isWhole: false,
+  }));
   let table = new Table(disk, name, schema, []);
 
   function publish(loaded = use.getState().loaded) {
     const rows = table.rows();
     const records = rows.filter((row): row is T => !isTombstone(row));
-    use.setState({ records, tombstones: rows.filter(isTombstone), loaded });
+    use.setState({ records, tombstones: rows.filter(isTombstone), loaded, isWhole: table.isWhole });
   }
 
   function published(stored: Promise<boolean>) {

@@ -1,7 +1,7 @@
 import { AppState, Platform, type AppStateStatus } from 'react-native';
 import { create } from 'zustand';
 
-import { dayOf, shiftDay, startOf } from '@/lib/practice/days';
+import { dayEndMs, dayOf } from '@/lib/practice/days';
 import { watchConnection } from '@/lib/services/connectivity';
 import { refreshTimeZone } from '@/utils/timeZone';
 
@@ -9,9 +9,9 @@ const CALENDAR_CHECK_MS = 60_000;
 
 function calendarNow() {
   refreshTimeZone();
-  const today = dayOf(Date.now());
+  const nowMs = Date.now();
   // The day's end moves with the time zone, so watching it notices travel too.
-  return { today, dayEndsAtMs: startOf(shiftDay(today, 1)).getTime() };
+  return { today: dayOf(nowMs), dayEndsAtMs: dayEndMs(nowMs) };
 }
 
 const isInFront = (state: AppStateStatus) => state !== 'background' && state !== 'inactive';

@@ -25,10 +25,10 @@ export const currentProgress = () =>
 export function useProgress(): Progress & { hasSessions: boolean } {
   const today = useToday();
   const goalMinutes = useGoalMinutes();
-  const { records, loaded } = sessions.use();
+  const { records, isWhole } = sessions.use();
   const { snapshot } = useLaunchSnapshot();
   const { days, streak, hasSessions } =
-    snapshot && !loaded
+    snapshot && !isWhole
       ? snapshot
       : { days: daysOf(records), streak: NO_STREAK, hasSessions: records.length > 0 };
   return { ...progressOf(today, days, goalMinutes, streak), hasSessions };

@@ -8,12 +8,14 @@ import { readSnapshot } from '@/widgets/snapshot';
 
 import { ESSENTIAL, EVERY, HISTORY, SMALL, SYNCED } from './collections';
 import { useDevice, watchDevice } from './deviceStore';
+import { connectLinks } from './linkStore';
 import { connectBadges } from './listeners/badges';
 import { connectCloudSync } from './listeners/cloudSync';
 import { connectHealth } from './listeners/health';
 import { connectReminders } from './listeners/reminders';
 import { connectSessionCues } from './listeners/sessionCues';
 import { connectSessionSound } from './listeners/sessionSound';
+import { connectUsedTaps } from './listeners/usedTaps';
 import { connectWidget } from './listeners/widget';
 import { useLaunchSnapshot } from './progressStore';
 import { checkpoints, recoverSessions, sessions } from './sessionStore';
@@ -34,9 +36,8 @@ function setStatus(status: StorageStatus) {
 
 /** Reads what has not been read: the history at launch, or pages whose read failed. */
 export async function readRemaining() {
-  for (const collection of EVERY) {
-    if (!collection.isWhole()) await collection.read();
-  }
+  const unread = EVERY.filter((collection) => !collection.isWhole());
+  await Promise.all(unread.map((collection) => collection.read()));
   useStorage.setState({ readFailed: EVERY.some((collection) => !collection.isWhole()) });
 }
 
@@ -63,8 +64,13 @@ export async function openData() {
   if (!(await readFirst())) return setStatus('unreadable');
   const leftOpen = checkpoints.all();
   setStatus('ready');
+  connectUsedTaps();
 
   if (!HISTORY.every((collection) => collection.isWhole())) await wait(FIRST_SCREEN_MS);
+  await sessions.read();
+  if (isBarred()) return;
+  connectWidget();
+  connectReminders();
   await readRemaining();
   if (isBarred()) return;
   await recoverSessions(leftOpen);
@@ -73,8 +79,6 @@ export async function openData() {
     void purge(expired.map(({ id }) => id));
   }
 
-  connectWidget();
-  connectReminders();
   connectHealth();
   connectBadges();
   connectCloudSync();
@@ -90,12 +94,14 @@ export async function startApp() {
     useStorage.setState({ status: 'takenOver' });
   });
   watchDevice();
+  connectLinks();
   connectSessionCues();
   connectSessionSound();
   // A return to the app is a good time to try again: space may be free, or the phone unlocked.
   useDevice.subscribe(({ inFront }) => {
-    const { saveFailed, status } = useStorage.getState();
+    const { saveFailed, readFailed, status } = useStorage.getState();
     if (saveFailed) void disk.retry();
+    if (inFront && readFailed) void readRemaining();
     if (inFront && status === 'unreadable') void openData();
   });
   await openData();

@@ -9,13 +9,19 @@ const svg = (size: number, shapes: string) =>
 export function ringSvg(fraction: number, size: number, stroke: number, palette: Palette): string {
   const middle = size / 2;
   const radius = (size - stroke) / 2;
-  const circle = (color: string, extra = '') =>
-    `<circle cx="${middle}" cy="${middle}" r="${radius}" stroke="${color}" stroke-width="${stroke}" ${extra}/>`;
+  const circle = (color: string) =>
+    `<circle cx="${middle}" cy="${middle}" r="${radius}" stroke="${color}" stroke-width="${stroke}"/>`;
   if (fraction >= 1) return svg(size, circle(palette.accent));
+  if (fraction <= 0) return svg(size, circle(palette.tint));
 
-  const length = 2 * Math.PI * radius;
-  const arc = `stroke-linecap="round" stroke-dasharray="${fraction * length} ${length}" transform="rotate(-90 ${middle} ${middle})"`;
-  return svg(size, circle(palette.tint) + (fraction > 0 ? circle(palette.accent, arc) : ''));
+  // An arc, not a dashed circle: Android's renderer and a browser begin a circle at different points.
+  const angle = 2 * Math.PI * fraction;
+  const endX = (middle + radius * Math.sin(angle)).toFixed(3);
+  const endY = (middle - radius * Math.cos(angle)).toFixed(3);
+  const isOverHalf = fraction > 0.5 ? 1 : 0;
+  const arc = `M${middle} ${middle - radius}A${radius} ${radius} 0 ${isOverHalf} 1 ${endX} ${endY}`;
+  const path = `<path d="${arc}" stroke="${palette.accent}" stroke-width="${stroke}" stroke-linecap="round"/>`;
+  return svg(size, circle(palette.tint) + path);
 }
 
 /** Empty, half full or ticked: the shape tells the day, with or without its colour. */

@@ -1,5 +1,6 @@
-import { dayOf, weekdayInitial, weekdayName, weekdayOf } from '@/lib/practice/days';
-import { progressOn, type DayMark, type Progress } from '@/lib/practice/progress';
+import { dayOf, weekdayName, weekdayOf } from '@/lib/practice/days';
+import { progressOn } from '@/lib/practice/progress';
+import { weekDotsOf, wordsFor, type DayState, type WeekDot } from '@/lib/practice/words';
 import { counted, streakText } from '@/utils/words';
 
 import type { Snapshot } from './snapshot';
@@ -7,14 +8,7 @@ import type { Snapshot } from './snapshot';
 /** A snapshot, or why there is none. */
 export type WidgetSource = Snapshot | 'unopened' | 'unavailable';
 
-export type WidgetState =
-  | Exclude<WidgetSource, Snapshot>
-  | 'noSessions'
-  | 'streakToKeep'
-  | 'freshStart'
-  | 'partWay'
-  | 'goalMet'
-  | 'pastGoal';
+export type WidgetState = Exclude<WidgetSource, Snapshot> | DayState;
 
 /** Everything that any size on either platform shows. The layouts only arrange it. */
 export interface WidgetView {
@@ -33,32 +27,14 @@ export interface WidgetView {
   progress: string;
   /** "3-day streak", or what to do when there is no snapshot. */
   caption: string;
-  week: { letter: string; mark: DayMark }[];
+  week: WeekDot[];
   start: { title: string; pattern: string; spoken: string };
-  /** The whole of it, for screen readers. */
+  /** The whole of it, for Android's screen reader. On iOS the visible text is read. */
   sentence: string;
 }
 
-function stateOf({ minutes, goalMinutes, mark, streak }: Progress, hasSessions: boolean) {
-  if (mark === 'met') return minutes > goalMinutes ? 'pastGoal' : 'goalMet';
-  if (mark === 'some') return 'partWay';
-  if (streak.current > 0) return 'streakToKeep';
-  return hasSessions ? 'freshStart' : 'noSessions';
-}
-
-/** Long and short. None of them mentions what was missed. */
-function notesFor(state: ReturnType<typeof stateOf>, { minutes, goalMinutes }: Progress) {
-  const gap = Math.abs(goalMinutes - minutes);
-  const notes = {
-    noSessions: ['Try a first session', 'Welcome'],
-    streakToKeep: ['Ready when you are', 'Ready?'],
-    freshStart: ['A fresh start', 'New day'],
-    partWay: [`${gap} min to go`, `${gap} to go`],
-    goalMet: ['Goal met. Well done', 'Goal met'],
-    pastGoal: [`Goal met, +${gap} min`, 'Goal met'],
-  } as const;
-  return notes[state];
-}
+/** Half of a surrogate pair would make the whole iOS payload unreadable. */
+const wellFormed = (text: string) => text.replace(/[\ud800-\udfff]/gu, '\ufffd');
 
 /** It shows no numbers: a zero here could be false. */
 function viewWithoutData(state: Exclude<WidgetSource, Snapshot>): WidgetView {
@@ -77,7 +53,7 @@ function viewWithoutData(state: Exclude<WidgetSource, Snapshot>): WidgetView {
     shortGoal: 'min',
     progress: 'Breathe',
     caption,
-    week: Array.from({ length: 7 }, () => ({ letter: '', mark: 'none' })),
+    week: Array.from({ length: 7 }, () => ({ letter: '', mark: 'none', isToday: false })),
     start: { title: 'Start', pattern: 'Box breathing', spoken: 'Start a session' },
     sentence: `${day}. ${note}. ${caption}.`,
   };
@@ -93,8 +69,8 @@ export function widgetViewAt(source: WidgetSource, now: Date, undated = false): 
   const { days, goalMinutes, streak, hasSessions, pattern } = source;
   const progress = progressOn(dayOf(now), days, goalMinutes, streak);
   const { today, minutes, ring, week } = progress;
-  const state = stateOf(progress, hasSessions);
-  const [note, shortNote] = notesFor(state, progress);
+  const { state, note, shortNote } = wordsFor(progress, hasSessions);
+  const patternName = wellFormed(pattern.name);
   const day = undated ? 'Today' : weekdayName(weekdayOf(today));
   const goalDays = week.filter(({ mark }) => mark === 'met').length;
 
@@ -109,14 +85,11 @@ export function widgetViewAt(source: WidgetSource, now: Date, undated = false): 
     shortGoal: `of ${goalMinutes}`,
     progress: `${minutes} of ${goalMinutes} min`,
     caption: streakText(progress.streak.current),
-    week: week.map((each) => ({
-      letter: undated ? '' : weekdayInitial(weekdayOf(each.day)),
-      mark: each.mark,
-    })),
+    week: weekDotsOf(progress).map((dot) => (undated ? { ...dot, letter: '' } : dot)),
     start: {
       title: `Start · ${pattern.length}`,
-      pattern: pattern.name,
-      spoken: `Start ${pattern.name}, ${pattern.length}`,
+      pattern: patternName,
+      spoken: `Start ${patternName}, ${pattern.length}`,
     },
     sentence:
       `${day}: ${minutes} of ${counted(goalMinutes, 'minute')} practised. ${note}. ` +

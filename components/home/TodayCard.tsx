@@ -4,22 +4,17 @@ import { Ring } from '@/components/progress/Ring';
 import { WeekDots } from '@/components/progress/WeekDots';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { weekdayInitial, weekdayName, weekdayOf } from '@/lib/practice/days';
-import { MARK_WORDS } from '@/lib/practice/progress';
+import { weekdayName, weekdayOf } from '@/lib/practice/days';
+import { MARK_WORDS, weekDotsOf, wordsFor } from '@/lib/practice/words';
 import { useProgress } from '@/stores/progressStore';
 import { streakText } from '@/utils/words';
-
-const ENCOURAGEMENT = {
-  none: 'Ready when you are',
-  some: 'A good start to today',
-  met: 'Goal met. Well done',
-};
 
 /** Below this height the streak goes beside the ring, which keeps the pattern in view. */
 const SHORT_SCREEN = 720;
 
 export function TodayCard() {
-  const { minutes, goalMinutes, ring, mark, streak, week, hasSessions } = useProgress();
+  const progress = useProgress();
+  const { minutes, goalMinutes, ring, streak, week, hasSessions } = progress;
   const { height } = useWindowDimensions();
   const isShort = height < SHORT_SCREEN;
   const size = isShort ? 124 : Math.round(Math.min(220, height * 0.45 - 190));
@@ -55,13 +50,15 @@ export function TodayCard() {
             {streakText(streak.current)}
           </Text>
           <Text kind="subtle" className="text-center">
-            {hasSessions ? ENCOURAGEMENT[mark] : 'No sessions yet – start your first'}
+            {hasSessions
+              ? wordsFor(progress, hasSessions).note
+              : 'No sessions yet – start your first'}
           </Text>
         </View>
       </View>
       <WeekDots
         dotSize={22}
-        week={days.map((each) => ({ letter: weekdayInitial(each.weekday), mark: each.mark }))}
+        week={weekDotsOf(progress)}
         spoken={days
           .map((each) => `${weekdayName(each.weekday)}: ${MARK_WORDS[each.mark]}`)
           .join('. ')}

@@ -3,8 +3,9 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { dayText, WEEK_ORDER, weekdayInitial } from '@/lib/practice/days';
 import { calendarRows, type Period } from '@/lib/practice/periods';
-import { dayMark, MARK_WORDS, type DayMark } from '@/lib/practice/progress';
+import { dayMark, type DayMark } from '@/lib/practice/progress';
 import type { SecondsByDay } from '@/lib/practice/streak';
+import { MARK_WORDS } from '@/lib/practice/words';
 import type { Day } from '@/types/records';
 
 /** Filled, ringed or bare, so that the marks differ by more than colour. */

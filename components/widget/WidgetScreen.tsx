@@ -13,8 +13,8 @@ import { usePracticeDays, useToday } from '@/stores/progressStore';
 import { sessions } from '@/stores/sessionStore';
 import { useGoalMinutes } from '@/stores/settingsStore';
 import { reportAndUse } from '@/utils/failures';
-import { APP_NAME } from '@/utils/identity';
-import { pinWidget, type WidgetSize } from '@/widgets/host';
+import { APP_NAME, type WidgetSize } from '@/utils/identity';
+import { pinWidget } from '@/widgets/host';
 import { snapshotOf } from '@/widgets/snapshot';
 import { widgetViewAt } from '@/widgets/view';
 
@@ -34,7 +34,7 @@ const STEPS = [
   {
     os: 'android',
     title: 'Android home screen',
-    detail: `Touch and hold the home screen, tap Widgets and choose ${APP_NAME}. Android refreshes widgets every 30 minutes at most, so this one names the day it shows.`,
+    detail: `Touch and hold the home screen, tap Widgets and choose ${APP_NAME}.`,
   },
 ];
 

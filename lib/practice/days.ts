@@ -15,6 +15,9 @@ export const dayNumber = (day: Day) => Date.parse(day) / DAY_MS;
 export const shiftDay = (day: Day, by: number): Day =>
   new Date((dayNumber(day) + by) * DAY_MS).toISOString().slice(0, 10);
 
+/** The next local midnight. */
+export const dayEndMs = (nowMs: number) => startOf(shiftDay(dayOf(nowMs), 1)).getTime();
+
 export const daysFrom = (first: Day, count: number): Day[] =>
   Array.from({ length: count }, (_, index) => shiftDay(first, index));
 

@@ -13,12 +13,6 @@ export function dayMark(seconds: number, goalMinutes: number): DayMark {
   return seconds > 0 ? 'some' : 'none';
 }
 
-export const MARK_WORDS: Record<DayMark, string> = {
-  none: 'no practice',
-  some: 'practised',
-  met: 'goal met',
-};
-
 export interface Progress {
   today: Day;
   minutes: number;

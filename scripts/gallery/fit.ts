@@ -9,7 +9,6 @@ export function misfitsIn(widget: HTMLElement, view: WidgetView): string[] {
 
   return [...widget.querySelectorAll<HTMLElement>('[data-text]')].flatMap((element) => {
     const text = element.textContent ?? '';
-    if (text === view.sentence) return [];
     const { left, top, right, bottom, width, height } = element.getBoundingClientRect();
     const fontSize = parseFloat(element.style.fontSize);
     if (fontSize < 11) return `"${text}" is under 11 pt`;

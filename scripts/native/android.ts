@@ -34,6 +34,8 @@ export async function androidChecks(root: string) {
     assert.ok(existsSync(join(main, `java/app/boxbreath/trainer/widget/${name}.java`)));
     assert.ok(existsSync(join(main, `res/drawable/${resource}_preview.png`)));
 
+    assert.ok(existsSync(join(main, 'res/layout/widget_placeholder.xml')));
+
     const provider = readFileSync(join(main, `res/xml/widgetprovider_${resource}.xml`), 'utf8');
     const expected = {
       ...attributes,
@@ -41,6 +43,7 @@ export async function androidChecks(root: string) {
       targetCellHeight: '2',
       resizeMode: 'horizontal|vertical',
       updatePeriodMillis: '1800000',
+      initialLayout: '@layout/widget_placeholder',
       previewImage: `@drawable/${resource}_preview`,
     };
     for (const [key, value] of Object.entries(expected)) {
@@ -81,6 +84,19 @@ export async function androidChecks(root: string) {
       const properties = readFileSync(join(root, 'gradle.properties'), 'utf8');
       assert.match(properties, /^AsyncStorage_db_size_in_MB=256$/m);
       assert.match(properties, /^android\.minSdkVersion=26$/m);
+    },
+
+    'Android exact alarms keep no library’s version cap'() {
+      const uses = manifest.manifest['uses-permission']?.map(({ $ }) => $);
+      assert.deepEqual(
+        uses?.filter((use) => use['android:name'].endsWith('SCHEDULE_EXACT_ALARM')),
+        [
+          {
+            'android:name': 'android.permission.SCHEDULE_EXACT_ALARM',
+            'tools:remove': 'android:maxSdkVersion',
+          },
+        ],
+      );
     },
 
     'Android Health Connect entry points'() {

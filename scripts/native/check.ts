@@ -7,6 +7,7 @@ import { join, resolve } from 'node:path';
 
 import { androidChecks } from './android';
 import { iosChecks } from './ios';
+import { libraryChecks } from './libraries';
 
 const NOT_SOURCE = new Set(['node_modules', '.git', '.expo', 'dist', 'out', 'ios', 'android']);
 
@@ -19,7 +20,7 @@ const expo = (cwd: string, ...args: string[]) =>
 /** Text that only one platform's own modules put in a bundle. */
 const SIGNATURES = {
   ios: ['HKCategoryTypeIdentifierMindfulSession', 'accessoryRectangular'],
-  android: ['MindfulnessSession', 'RNWidgetBackgroundTask'],
+  android: ['MindfulnessSession', 'RNWidgetBackgroundTask', 'forceAlarmManager'],
 };
 
 function checkBundle(folder: string, platform: keyof typeof SIGNATURES) {
@@ -48,6 +49,7 @@ async function main() {
     const checks: Record<string, () => unknown> = {
       'iOS bundle': () => checkBundle(bundles, 'ios'),
       'Android bundle': () => checkBundle(bundles, 'android'),
+      ...libraryChecks,
       ...iosChecks(join(copy, 'ios')),
       ...(await androidChecks(join(copy, 'android'))),
     };

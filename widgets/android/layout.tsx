@@ -3,16 +3,18 @@ import { FlexWidget, OverlapWidget, SvgWidget, TextWidget } from 'react-native-a
 import type { TextWidgetStyle } from 'react-native-android-widget';
 
 import { PALETTES, type Palette } from '@/lib/theme/palette';
-import { HOME_LINK, SESSION_LINK } from '@/utils/identity';
+import { HOME_LINK } from '@/utils/identity';
+import { oneTimeStartLink } from '@/utils/links';
 
 import { dotSvg, ringSvg } from '../drawing';
 import type { WidgetView } from '../view';
-import { metricsFor, type Metrics, type Size } from './metrics';
+import { CORNER_RADIUS, metricsFor, type Metrics, type Size } from './metrics';
 
 interface Props {
   view: WidgetView;
   metrics: Metrics;
   palette: Palette;
+  startLink: string;
 }
 
 const CENTRED = { alignItems: 'center', justifyContent: 'center' } as const;
@@ -60,23 +62,23 @@ function Today({ view, metrics, palette }: Props) {
 
 const Week = ({ view, metrics: { dot, text }, palette }: Props) => (
   <FlexWidget style={{ flexDirection: 'row', width: 'match_parent' }}>
-    {view.week.map(({ letter, mark }, index) => (
+    {view.week.map(({ letter, mark, isToday }, index) => (
       <FlexWidget key={index} style={{ flex: 1, width: 0, alignItems: 'center' }}>
         <SvgWidget svg={dotSvg(mark, palette)} style={{ width: dot, height: dot }} />
         <Line
           text={letter}
           fontSize={Math.max(11, text - 2)}
-          fontWeight={index < 6 ? '500' : '800'}
-          color={index < 6 ? palette.subtle : palette.foreground}
+          fontWeight={isToday ? '800' : '500'}
+          color={isToday ? palette.foreground : palette.subtle}
         />
       </FlexWidget>
     ))}
   </FlexWidget>
 );
 
-const StartButton = ({ view, metrics: { button, text }, palette }: Props) => (
+const StartButton = ({ view, metrics: { button, text }, palette, startLink }: Props) => (
   <FlexWidget
-    {...opens(SESSION_LINK)}
+    {...opens(startLink)}
     accessibilityLabel={view.start.spoken}
     style={{
       ...CENTRED,
@@ -104,7 +106,7 @@ function TodayWidget(props: Props) {
         width: 'match_parent',
         height: 'match_parent',
         padding: metrics.padding,
-        borderRadius: 22,
+        borderRadius: CORNER_RADIUS,
         backgroundColor: palette.card,
       }}
     >
@@ -134,9 +136,9 @@ function TodayWidget(props: Props) {
 }
 
 export function androidLayouts(view: WidgetView, size: Size) {
-  const metrics = metricsFor(size);
+  const shared = { view, metrics: metricsFor(size), startLink: oneTimeStartLink() };
   return {
-    light: <TodayWidget view={view} metrics={metrics} palette={PALETTES.light} />,
-    dark: <TodayWidget view={view} metrics={metrics} palette={PALETTES.dark} />,
+    light: <TodayWidget {...shared} palette={PALETTES.light} />,
+    dark: <TodayWidget {...shared} palette={PALETTES.dark} />,
   };
 }

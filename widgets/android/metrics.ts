@@ -1,10 +1,17 @@
+import type { WidgetSize } from '@/utils/identity';
+
 export interface Size {
   width: number;
   height: number;
 }
 
 /** In dp: the least that launchers give a 2×2 and a 4×2 widget. */
-export const SMALLEST = { small: { width: 109, height: 115 }, medium: { width: 245, height: 115 } };
+export const SMALLEST: Record<WidgetSize, Size> = {
+  small: { width: 109, height: 115 },
+  medium: { width: 245, height: 115 },
+};
+
+export const CORNER_RADIUS = 22;
 
 const clamp = (value: number, min: number, max: number) =>
   Math.round(Math.min(Math.max(value, min), max));

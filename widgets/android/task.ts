@@ -1,12 +1,12 @@
+// What Android runs with the app closed. It reads one key, and loads no store or screen.
 import type { WidgetTaskHandlerProps } from 'react-native-android-widget';
 
 import { listKeys } from '@/lib/storage/disk';
-import { reportAndUse } from '@/utils/failures';
-import { refreshTimeZone } from '@/utils/timeZone';
+import { bestEffort, reportAndUse } from '@/utils/failures';
 
 import { readSnapshot } from '../snapshot';
-import { widgetViewAt, type WidgetSource } from '../view';
-import { androidLayouts } from './layout';
+import type { WidgetSource } from '../view';
+import { drawEveryWidget, isSideways, layoutsNow, planNextDraw } from './draw';
 
 async function storedSource(): Promise<WidgetSource> {
   const snapshot = await readSnapshot();
@@ -15,13 +15,16 @@ async function storedSource(): Promise<WidgetSource> {
   return keys?.length === 0 ? 'unopened' : 'unavailable';
 }
 
-/**
- * Android calls this with the app closed: on add, resize, reboot and every half hour. It reads one
- * key, loads no store or screen, and works out the day each time.
- */
-export async function drawFromStorage(task: WidgetTaskHandlerProps) {
-  if (task.widgetAction === 'WIDGET_DELETED') return;
-  refreshTimeZone();
-  const view = widgetViewAt(await storedSource(), new Date());
-  task.renderWidget(androidLayouts(view, task.widgetInfo));
+/** On add, resize, removal, reboot and every half hour. */
+export async function handleWidgetEvent(event: WidgetTaskHandlerProps) {
+  const { widgetAction, widgetInfo } = event;
+  const canWait = widgetAction === 'WIDGET_UPDATE' && isSideways(widgetInfo);
+  if (widgetAction !== 'WIDGET_DELETED' && !canWait) {
+    event.renderWidget(layoutsNow(await storedSource(), widgetInfo));
+  }
+  await bestEffort(planNextDraw);
+}
+
+export async function handleAlarm() {
+  await drawEveryWidget(await storedSource());
 }

@@ -4,7 +4,7 @@ import { Voltra, type WidgetVariants } from '@use-voltra/ios';
 import { PALETTES } from '@/lib/theme/palette';
 
 import type { WidgetView } from '../view';
-import { Line, Ring, Spoken, StartButton, Week } from './parts';
+import { Line, Ring, StartButton, Week } from './parts';
 
 const FILL = { width: '100%', height: '100%' };
 // The padding suits the smallest phone; these caps let the margins grow on larger ones.
@@ -29,14 +29,12 @@ const Today = ({ view, heading }: { view: WidgetView; heading: string }) => (
 export const variantsOf = (view: WidgetView): WidgetVariants => ({
   systemSmall: (
     <Voltra.ZStack style={{ padding: 11 }}>
-      <Spoken view={view} />
       <Today view={view} heading={view.dayAndNote} />
     </Voltra.ZStack>
   ),
 
   systemMedium: (
     <Voltra.ZStack style={{ paddingVertical: 11, paddingLeft: 11, paddingRight: 14 }}>
-      <Spoken view={view} />
       <Voltra.HStack spacing={10}>
         <Voltra.ZStack style={{ minWidth: 112, width: 112 }}>
           <Today view={view} heading={view.day} />
@@ -54,7 +52,6 @@ export const variantsOf = (view: WidgetView): WidgetVariants => ({
 
   accessoryCircular: (
     <Voltra.ZStack style={FILL}>
-      <Spoken view={view} />
       <Ring view={view} stroke={5} color={LOCK_SCREEN_INK} />
       <Voltra.VStack spacing={-2}>
         <Line text={view.minutes} size={18} weight="700" />

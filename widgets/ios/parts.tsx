@@ -32,14 +32,6 @@ export function Line({ text, size, weight = '500', quiet, color = 'primary' }: L
   );
 }
 
-/**
- * Voltra has no accessibility label, so the sentence is there as clear text. Its colour is not a
- * grey, because Voltra makes greys visible in tinted mode.
- */
-export const Spoken = ({ view }: { view: WidgetView }) => (
-  <Line text={view.sentence} size={11} color={`${accent}00`} />
-);
-
 interface RingProps {
   view: WidgetView;
   stroke: number;
@@ -67,7 +59,7 @@ const DOT_SYMBOLS: Record<DayMark, string> = {
 
 export const Week = ({ view }: { view: WidgetView }) => (
   <Voltra.HStack spacing={0}>
-    {view.week.map(({ letter, mark }, index) => (
+    {view.week.map(({ letter, mark, isToday }, index) => (
       <Voltra.VStack key={index} spacing={2} style={{ width: '100%' }}>
         <Voltra.Symbol
           name={DOT_SYMBOLS[mark]}
@@ -75,7 +67,7 @@ export const Week = ({ view }: { view: WidgetView }) => (
           tintColor={mark === 'none' ? outline : accent}
         />
         {letter ? (
-          <Line text={letter} size={11} quiet={index < 6} weight={index < 6 ? '500' : '800'} />
+          <Line text={letter} size={11} quiet={!isToday} weight={isToday ? '800' : '500'} />
         ) : null}
       </Voltra.VStack>
     ))}
