@@ -6,8 +6,8 @@ import {
   HOUR,
   IS_IOS,
   isOn,
+  kill,
   launch,
-  newProcess,
   pass,
   practise,
   setOnline,
@@ -19,9 +19,9 @@ import {
   textOf,
   type,
 } from '../support/app';
+import { addWidget, widget as shownWidget } from '../support/homeScreen';
 import { dueNow, pickTime, responseTo } from '../support/phone/reminders';
 import { emit } from '../support/phone/state';
-import { androidWidget, iosWidget, MEDIUM } from '../support/phone/widgets';
 
 const PRO = { settings: { proUnlocked: true } };
 
@@ -223,10 +223,9 @@ test('11. Offline', async () => {
 test('12. Widget', async () => {
   store();
   await practise(await boot(), 180);
-  await newProcess();
-  if (!IS_IOS)
-    await phone.tasks.get('RNWidgetBackgroundTask')({ ...MEDIUM, widgetAction: 'WIDGET_ADDED' });
-  const widget = IS_IOS ? iosWidget() : androidWidget();
+  await kill();
+  await addWidget();
+  const widget = shownWidget();
   expect(widget.texts).toEqual(
     expect.arrayContaining(['3', 'of 5 min', 'Start · 5 min', 'Classic']),
   );

@@ -151,7 +151,7 @@ test('with tones and settling in, the first cue waits three seconds and a chime 
   }
   expect(heard()).toEqual(['chime.wav']);
   expect(stored('sessions')).toMatchObject([
-    { durationSec: 32, startedAt: new Date(START + 3100).toISOString() },
+    { durationSec: 32, startedAt: new Date(START + 3200).toISOString() },
   ]);
 });
 

@@ -2,8 +2,10 @@ import { readdirSync } from 'node:fs';
 
 import { storageWith } from '@/scripts/history';
 
+import { startAlarmProcess } from './phone/alarm';
 import { startAudioProcess } from './phone/audio';
 import { installHermesDate, resetHermesZone } from './phone/hermesDate';
+import { deliverLink, getInitialURL, noteLink } from './phone/links';
 import { vibrate } from './phone/senses';
 import { emit, listen } from './phone/state';
 
@@ -44,6 +46,7 @@ export async function kill() {
   phone.run += 1;
   phone.listeners.clear();
   phone.root = null;
+  phone.isAlive = false;
   await ui?.cleanup();
   ui = null;
   resetTimers();
@@ -62,12 +65,11 @@ export async function newProcess() {
   native.AccessibilityInfo.announceForAccessibility = (text) => phone.spoken.push(text);
   native.AppRegistry.registerHeadlessTask = (name, provider) => phone.tasks.set(name, provider());
   native.AppRegistry.registerComponent = (_name, provider) => (phone.root = provider());
-  native.Linking.getInitialURL = async () => {
-    const delayMs = phone.launchLinkDelayMs;
-    if (delayMs) await new Promise((resolve) => setTimeout(resolve, delayMs));
-    return phone.launchLink;
-  };
+  native.Linking.getInitialURL = getInitialURL;
+  phone.isAlive = true;
+  phone.latestLink = null;
   startAudioProcess();
+  startAlarmProcess();
   require('@/background');
 }
 
@@ -81,7 +83,7 @@ const storesOfThisRun = () =>
 export async function boot() {
   await newProcess();
   const app = storesOfThisRun();
-  await act(app.startApp, 100);
+  await act(app.startApp, 200);
   return app;
 }
 
@@ -91,8 +93,9 @@ const rootWith = (props) => require('react').createElement(phone.root, props);
 /** Starts the whole app from its entry file, as from its icon or from `link`. */
 export async function launch(link = null, settleMs = 100, prepare = () => {}) {
   await newProcess();
+  phone.taskLink = link;
+  noteLink(link);
   prepare();
-  phone.launchLink = link;
   const now = Date.now();
   ui = require('@testing-library/react-native/pure');
   // Loading the library sets the fake clock back to the real date.
@@ -103,6 +106,12 @@ export async function launch(link = null, settleMs = 100, prepare = () => {}) {
   await pass(settleMs);
   return storesOfThisRun();
 }
+
+/**
+ * Android, when the process has died and its task is still in Recents. The Activity comes back
+ * with the task's first intent. A tap's own `link` follows before React Native is ready for it.
+ */
+export const relaunchTask = (link = null) => launch(phone.taskLink, 100, () => noteLink(link));
 
 export const screen = () => ui.screen;
 export const textOf = (testID) => [ui.screen.getByTestId(testID).props.children].flat().join('');
@@ -118,7 +127,7 @@ export async function tap(name) {
 
 export const fire = (element, ...event) => act(() => ui.fireEvent(element, ...event));
 export const type = (label, text) => fire(ui.screen.getByLabelText(label), 'changeText', text);
-export const openLink = (url) => act(() => emit('url', { url }), 50);
+export const openLink = (url) => act(() => deliverLink(url), 50);
 
 export function setAppState(state) {
   const isLeavingBackground = phone.appState === 'background' && state !== 'background';
@@ -130,14 +139,19 @@ export function setAppState(state) {
   });
 }
 
-/** Android destroys the Activity and makes a new one in the same process, as for a new font size. */
-export async function recreateActivity() {
+/**
+ * Android destroys the Activity and makes a new one in the same process: with the same intent, as
+ * for a new font size, or with another, as when the app is closed with Back and opened again.
+ */
+export async function recreateActivity(link = phone.taskLink) {
   // JavaScript hears of the pause late, when the Activity has gone.
   phone.hasActivity = false;
   await setAppState('background');
   await act(() => emit('hostDestroy'));
-  await act(() => ui.screen.unmount());
+  await ui.cleanup();
   phone.hasActivity = true;
+  phone.taskLink = link;
+  noteLink(link);
   ui.render(rootWith({}));
   await setAppState('active');
   await pass(100);

@@ -43,11 +43,9 @@ jest.mock('@react-native-community/netinfo', () => ({
     return require('./state').listen('connection', listener).remove;
   },
 }));
-jest.mock('expo-linking', () => ({
-  createURL: (path) => `boxbreath://${path}`,
-  getLinkingURL: () => global.phone.launchLink,
-  addEventListener: (event, listener) => require('./state').listen(event, listener),
-}));
+jest.mock('expo-linking', () => require('./links').linking());
+jest.mock('expo', () => require('./links').expoWithLinking());
+jest.mock('react-native-background-fetch', () => require('./alarm').backgroundFetch());
 jest.mock('expo-splash-screen', () => ({
   preventAutoHideAsync: async () => true,
   setOptions() {},
@@ -55,7 +53,8 @@ jest.mock('expo-splash-screen', () => ({
 }));
 jest.mock('@react-native-community/datetimepicker', () => {
   const open = (options) => void (global.phone.timePicker = options);
-  return { __esModule: true, default: open, DateTimePickerAndroid: { open } };
+  const dismiss = async () => open(null);
+  return { __esModule: true, default: open, DateTimePickerAndroid: { open, dismiss } };
 });
 jest.mock('expo-font', () => ({ isLoaded: () => true }));
 

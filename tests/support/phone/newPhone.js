@@ -1,9 +1,11 @@
+import { newAlarms } from './alarm';
 import { newAudio } from './audio';
 
 /** All that outlives the app's process: its storage, and what the system holds for it. */
 export const newPhone = () => ({
   /** Counts launches. Storage calls from an earlier one never answer, as after a kill. */
   run: 0,
+  isAlive: false,
   disk: new Map(),
   writes: [],
   /** Asked before each write and read; it may throw, or return 'die'. */
@@ -14,7 +16,9 @@ export const newPhone = () => ({
   root: null,
   appState: 'active',
   online: true,
-  launchLink: null,
+  /** The link that began the task in Recents, and the latest one that this process was given. */
+  taskLink: null,
+  latestLink: null,
   launchLinkDelayMs: 0,
   haptics: [],
   spoken: [],
@@ -45,5 +49,7 @@ export const newPhone = () => ({
   },
   files: new Map(),
   shared: [],
+  isLandscape: false,
+  alarms: newAlarms(),
   widget: { timeline: null, placed: [], drawn: new Map(), updates: 0, broken: false },
 });

@@ -18,7 +18,7 @@ export function asyncStorage() {
 
   async function read(key, value) {
     if (isDead()) return never();
-    phone.beforeRead(key);
+    await phone.beforeRead(key);
     return value();
   }
 

@@ -1,5 +1,7 @@
 import { unpack } from '@/scripts/gallery/iosPayload';
 
+import { arcOf } from './androidSvg';
+
 // Only the native modules are replaced: each library's own JavaScript builds the output.
 
 function noteUpdate() {
@@ -7,21 +9,47 @@ function noteUpdate() {
   phone.widget.updates += 1;
 }
 
-export const nativeVoltra = () => ({
-  getNativeVoltra: () => ({
-    async scheduleWidget(id, json) {
-      noteUpdate();
-      phone.widget.timeline = { id, ...JSON.parse(json) };
-    },
-  }),
-});
+export function nativeVoltra() {
+  let configurations = null;
+  /** As the module starts it asks WidgetKit, and deletes the timeline if no widget is placed. */
+  function startModule() {
+    configurations ??= new Promise((resolve) => setTimeout(resolve, 20)).then(() => {
+      if (phone.widget.placed.length === 0) phone.widget.timeline = null;
+    });
+  }
+  return {
+    getNativeVoltra: () => ({
+      async getActiveWidgets() {
+        startModule();
+        await configurations;
+        return phone.widget.placed;
+      },
+      async scheduleWidget(id, json) {
+        startModule();
+        noteUpdate();
+        // Foundation's JSON parser refuses half of a surrogate pair.
+        if (/\\ud[89a-f]/i.test(json)) throw new Error('Unable to convert hex escape sequence');
+        phone.widget.timeline = { id, ...JSON.parse(json) };
+      },
+    }),
+  };
+}
+
+export const screenInfo = () =>
+  phone.isLandscape
+    ? { screenWidthDp: 840, screenHeightDp: 360 }
+    : { screenWidthDp: 390, screenHeightDp: 810 };
 
 export const nativeAndroidWidget = () => ({
   AndroidWidget: {
-    getWidgetInfo: async (name) => phone.widget.placed.filter((each) => each.widgetName === name),
+    getWidgetInfo: async (name) =>
+      phone.widget.placed
+        .filter((each) => each.widgetName === name)
+        .map((each) => ({ ...each, screenInfo: screenInfo() })),
     drawWidgetById(trees, _name, id) {
       noteUpdate();
-      phone.widget.drawn.set(id, trees);
+      // The picture has the size of the orientation in which it was drawn (RNWidgetUtil.java).
+      phone.widget.drawn.set(id, { ...trees, isLandscape: phone.isLandscape });
     },
     requestPinWidget: async (name) => !!(phone.widget.pinned = name),
   },
@@ -34,6 +62,7 @@ const flatten = (node) => [node, ...(node.children ?? []).flatMap(flatten)];
 
 /** What WidgetKit would show at this instant: the latest entry that has begun. */
 export function iosWidget(family = 'systemMedium') {
+  if (!phone.widget.timeline) return { texts: ['Tap to begin'] };
   const entry = phone.widget.timeline.entries.findLast(({ date }) => date <= Date.now());
   const nodes = flatten(unpack(JSON.parse(entry.json), family));
   return {
@@ -49,12 +78,11 @@ export function androidWidget({ widgetId } = MEDIUM) {
   const [root, ...nodes] = flatten(phone.widget.drawn.get(widgetId).light).map(
     ({ props }) => props,
   );
-  const ring = nodes.find((props) => props.svgString).svgString;
-  const [, drawn, whole] = /dasharray="([\d.]+) ([\d.]+)"/.exec(ring) ?? [];
-  const isClosed = !drawn && ring.includes('#915af6');
+  const svgs = nodes.flatMap((props) => props.svgString ?? []);
   return {
     texts: [root.accessibilityLabel, ...nodes.flatMap((props) => props.text ?? [])],
-    ring: drawn ? drawn / whole : Number(isClosed),
+    svgs,
+    ring: arcOf(svgs[0]).length,
     tapLink: root.clickActionData.uri,
     startLink: nodes.find((props) => props.clickAction === 'OPEN_URI')?.clickActionData.uri,
   };

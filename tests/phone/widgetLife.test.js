@@ -1,0 +1,157 @@
+import { CLASSIC } from '@/lib/breathing/patterns';
+import { daysFrom, shiftDay } from '@/lib/practice/days';
+import { entryOn, sessionOn } from '@/scripts/history';
+
+import {
+  act,
+  boot,
+  HOUR,
+  IS_IOS,
+  kill,
+  launch,
+  pass,
+  practise,
+  setAppState,
+  shows,
+  store,
+  textOf,
+  TODAY,
+} from '../support/app';
+import {
+  addWidget,
+  dozeUntil,
+  reboot,
+  removeWidget,
+  tellWidget,
+  widget,
+} from '../support/homeScreen';
+import { arcOf, KNOWN_TO_ANDROID_SVG, namesIn } from '../support/phone/androidSvg';
+import { never } from '../support/phone/state';
+import { MEDIUM } from '../support/phone/widgets';
+
+const streakOf = (days) =>
+  daysFrom(shiftDay(TODAY, 1 - days), days).map((day) => sessionOn(day, 300));
+const MIDNIGHT = Date.parse('2027-03-15T23:00:00Z');
+
+test.each([
+  ['left', () => setAppState('background')],
+  ['killed', kill],
+])('added after the app was %s, it has the streak', async (_how, leave) => {
+  store({ sessions: streakOf(3) });
+  await launch();
+  await pass(1000);
+  await leave();
+  await addWidget();
+  expect(widget().texts).toContain('3-day streak');
+});
+
+test('with a page unreadable it keeps the last good streak, and a return reads the page', async () => {
+  expectFailures(/unreadable/);
+  store({ sessions: streakOf(365) });
+  await addWidget();
+  await boot();
+  await pass(1000);
+  const lastPage = [...phone.disk.keys()].filter((key) => key.includes(':sessions:')).at(-2);
+  phone.beforeRead = (key) => {
+    if (key === lastPage) throw new Error('unreadable');
+  };
+  const app = await launch();
+  await pass(1000);
+  await practise(app, 60);
+  expect(widget().texts).toEqual(expect.arrayContaining(['365-day streak', '5']));
+  expect(textOf('home-streak')).toBe('365-day streak');
+
+  phone.beforeRead = () => {};
+  await setAppState('background');
+  await setAppState('active');
+  await pass(100);
+  expect(widget().texts).toEqual(expect.arrayContaining(['365-day streak', '6']));
+});
+
+test('a journal read that hangs holds up neither the widget nor the reminders', async () => {
+  store({ sessions: streakOf(3), journal: [entryOn(TODAY, 'Words')] });
+  await addWidget();
+  phone.beforeRead = (key) => (key.includes(':journal:') ? never() : undefined);
+  const app = await boot();
+  await act(() => app.saveReminder({ kind: 'time', label: '', time: '07:30', weekdays: [1] }));
+  expect(widget().texts).toContain('3-day streak');
+  expect(phone.pending.size).toBe(1);
+});
+
+test('half of an emoji in the pattern’s name breaks nothing', async () => {
+  const own = { ...CLASSIC, id: 'own', name: 'Calm \ud83d', isBuiltIn: false };
+  store({ settings: { proUnlocked: true, defaultPatternId: 'own' }, patterns: [own] });
+  await addWidget();
+  await boot();
+  expect(widget().texts).toContain('Calm \ufffd');
+});
+
+test('after a lost streak, Home and the widget say the same', async () => {
+  store({ sessions: [sessionOn('2027-03-10', 300)] });
+  await addWidget();
+  await launch();
+  await pass(1000);
+  expect(widget().texts).toContain('A fresh start');
+  expect(shows('A fresh start')).toBe(true);
+});
+
+if (IS_IOS) {
+  test('VoiceOver is given each fact once', async () => {
+    store({ sessions: streakOf(3) });
+    await addWidget();
+    await boot();
+    expect(widget().texts.filter((text) => /streak/.test(text))).toEqual(['3-day streak']);
+  });
+} else {
+  async function placed() {
+    store({ sessions: [sessionOn('2027-03-14', 300), sessionOn(TODAY, 180)] });
+    await addWidget();
+    await launch();
+    await pass(1000);
+  }
+
+  test.each([
+    ['killed', kill],
+    ['in the background', () => setAppState('background')],
+    ['gone in a reboot', () => dozeUntil(Date.now() + 5 * HOUR).then(reboot)],
+  ])('with the app %s, it turns over at each midnight', async (_how, leave) => {
+    await placed();
+    await leave();
+    for (const [days, name] of ['Tuesday', 'Wednesday'].entries()) {
+      await dozeUntil(MIDNIGHT + days * 24 * HOUR + 2000);
+      expect(widget().texts).toContain(name);
+    }
+    expect(phone.alarms.due.size).toBe(1);
+    expect(phone.alarms.running.size).toBe(0);
+  });
+
+  test('no alarm is set while no widget is placed', async () => {
+    store();
+    await boot();
+    expect(phone.alarms.due.size).toBe(0);
+    await addWidget();
+    expect(phone.alarms.due.size).toBe(1);
+    await removeWidget();
+    expect(phone.alarms.due.size).toBe(0);
+  });
+
+  test('a refresh in landscape waits until the phone is upright', async () => {
+    await placed();
+    await kill();
+    phone.isLandscape = true;
+    await tellWidget('WIDGET_UPDATE');
+    await dozeUntil(MIDNIGHT + 2000);
+    expect(phone.widget.drawn.get(MEDIUM.widgetId).isLandscape).toBe(false);
+    phone.isLandscape = false;
+    await dozeUntil(MIDNIGHT + 6 * 60_000);
+    expect(widget().texts).toContain('Tuesday');
+  });
+
+  test('the ring starts at the top, in SVG that Android’s renderer knows', async () => {
+    await placed();
+    const { svgs } = widget();
+    expect(arcOf(svgs[0])).toEqual({ start: 0, length: expect.closeTo(0.6) });
+    const unknown = svgs.flatMap(namesIn).filter((name) => !KNOWN_TO_ANDROID_SVG.includes(name));
+    expect(unknown).toEqual([]);
+  });
+}
