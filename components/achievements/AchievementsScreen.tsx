@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 
 import { Screen } from '@/components/shell/Screen';
 import { ToHome } from '@/components/shell/ToHome';
-import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { BADGES, monthlyChallenge } from '@/lib/practice/achievements';
 import { dayOf, dayText } from '@/lib/practice/days';
 import { badges } from '@/stores/badgeStore';

@@ -2,9 +2,10 @@ import { useEffect, useState } from 'react';
 
 import { Screen } from '@/components/shell/Screen';
 import { ToHome } from '@/components/shell/ToHome';
-import { RowGroup } from '@/components/ui/Card';
-import { Loading, Message } from '@/components/ui/Message';
+import { Loading } from '@/components/ui/Loading';
+import { Message } from '@/components/ui/Message';
 import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
 import type { Standing } from '@/lib/services/game/types';
 import { badges, gameNetwork } from '@/stores/badgeStore';
 import { useDevice } from '@/stores/deviceStore';

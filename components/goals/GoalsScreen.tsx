@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { ReminderList } from '@/components/reminders/ReminderList';
 import { Screen } from '@/components/shell/Screen';
-import { AddButton } from '@/components/ui/Button';
+import { AddButton } from '@/components/ui/AddButton';
 
 import { GoalCard } from './GoalCard';
 

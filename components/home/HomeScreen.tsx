@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
-import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { countsText, paceAndLengthText } from '@/lib/breathing/patterns';
 import { useDefaultPattern } from '@/stores/patternStore';
 import { APP_NAME } from '@/utils/identity';
@@ -15,7 +15,7 @@ export function HomeScreen() {
   return (
     <Screen
       title={APP_NAME}
-      place="tab"
+      variant="tab"
       footer={
         <Button
           label="Start"

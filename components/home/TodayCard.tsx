@@ -1,4 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
 
 import { Ring } from '@/components/progress/Ring';
 import { WeekDots } from '@/components/progress/WeekDots';
@@ -23,7 +24,10 @@ export function TodayCard() {
   return (
     <Card className="grow items-center justify-evenly">
       <View
-        className={`w-full items-center justify-center ${isShort ? 'flex-row flex-wrap gap-2' : 'gap-5'}`}
+        className={twMerge(
+          'w-full items-center justify-center',
+          isShort ? 'flex-row flex-wrap gap-2' : 'gap-5',
+        )}
       >
         <Ring fraction={ring} size={size}>
           <View
@@ -45,11 +49,11 @@ export function TodayCard() {
             </Text>
           </View>
         </Ring>
-        <View className={`max-w-full items-center ${isShort ? 'grow basis-[7.5rem]' : ''}`}>
-          <Text kind="heading" testID="home-streak" className="text-center">
+        <View className={twMerge('max-w-full items-center', isShort && 'grow basis-[7.5rem]')}>
+          <Text variant="heading" testID="home-streak" className="text-center">
             {streakText(streak.current)}
           </Text>
-          <Text kind="subtle" className="text-center">
+          <Text variant="subtle" className="text-center">
             {hasSessions
               ? wordsFor(progress, hasSessions).note
               : 'No sessions yet – start your first'}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { Pressable } from 'react-native';
+import { twMerge } from 'tailwind-merge';
 
 import { Text } from '@/components/ui/Text';
 import { moodAndStressText } from '@/lib/journal/exportText';
@@ -18,11 +19,14 @@ export const EntryCard = memo(function EntryCard(props: { entry: JournalEntry; i
     <Pressable
       role="button"
       onPress={() => router.navigate({ pathname: '/entry', params: { id: entry.id } })}
-      className={`gap-1 rounded-xl border bg-card p-4 active:bg-muted ${isDraft ? 'border-accent' : 'border-border'}`}
+      className={twMerge(
+        'gap-1 rounded-xl border bg-card p-4 active:bg-muted',
+        isDraft ? 'border-accent' : 'border-border',
+      )}
     >
-      <Text kind="subtle">{isDraft ? 'Draft, not saved yet' : when}</Text>
+      <Text variant="subtle">{isDraft ? 'Draft, not saved yet' : when}</Text>
       <Text numberOfLines={3}>{entry.text.slice(0, PREVIEW_LENGTH)}</Text>
-      <Text kind="label" className="text-link">
+      <Text variant="label" className="text-link">
         {moodAndStressText(entry)}
       </Text>
     </Pressable>

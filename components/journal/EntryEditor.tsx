@@ -7,9 +7,10 @@ import { Screen } from '@/components/shell/Screen';
 import { useComeBackHere } from '@/components/shell/unsavedForms';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Choice, ONE_TO_FIVE } from '@/components/ui/Choice';
+import { ONE_TO_FIVE } from '@/components/ui/Chips';
+import { Choice } from '@/components/ui/Choice';
 import { Field } from '@/components/ui/Field';
-import { Loading } from '@/components/ui/Message';
+import { Loading } from '@/components/ui/Loading';
 import { dayText } from '@/lib/practice/days';
 import { blankEntry, deleteEntry, drafts, journal, saveEntry } from '@/stores/journalStore';
 import { askUser } from '@/stores/questionStore';
@@ -94,14 +95,14 @@ function Editor({ id = '', sessionId }: { id?: string; sessionId?: string }) {
       />
       {isUnsaved && (
         <Button
-          look="outline"
+          variant="outline"
           label="Discard changes"
           onPress={confirm('Discard', 'your changes', () => drafts.purge([entry.id]))}
         />
       )}
       {exists && (
         <Button
-          look="danger"
+          variant="danger"
           icon="trash-2"
           label="Delete entry"
           onPress={confirm('Delete', 'this entry', () => deleteEntry(entry.id))}

@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { FlatList, View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
 
 import { PAGE, Screen } from '@/components/shell/Screen';
-import { AddButton } from '@/components/ui/Button';
+import { AddButton } from '@/components/ui/AddButton';
 import { Choice } from '@/components/ui/Choice';
 import { Field } from '@/components/ui/Field';
-import { Loading, Message } from '@/components/ui/Message';
+import { Loading } from '@/components/ui/Loading';
+import { Message } from '@/components/ui/Message';
 import { searchJournal } from '@/lib/journal/search';
 import { drafts, hasSameContent, journal } from '@/stores/journalStore';
 import type { Mood } from '@/types/records';
@@ -42,7 +44,7 @@ export function JournalScreen() {
   return (
     <Screen
       title="Journal"
-      place="tab"
+      variant="tab"
       isList
       overlay={
         <AddButton
@@ -60,7 +62,7 @@ export function JournalScreen() {
         maxToRenderPerBatch={6}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName={`${PAGE} gap-2 pb-24`}
+        contentContainerClassName={twMerge(PAGE, 'gap-2 pb-24')}
         ListEmptyComponent={loaded ? nothing : <Loading />}
         ListHeaderComponent={
           <View className="gap-3 pb-2">

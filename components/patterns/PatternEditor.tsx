@@ -7,10 +7,10 @@ import { Screen } from '@/components/shell/Screen';
 import { useForm } from '@/components/shell/useForm';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { RowGroup } from '@/components/ui/Card';
 import { Choice } from '@/components/ui/Choice';
 import { Field } from '@/components/ui/Field';
-import { SwitchRow } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { useLock } from '@/components/unlock/useLock';
 import { copyName, patternFormOf, previewText, readPatternForm } from '@/lib/breathing/patternForm';
@@ -76,8 +76,8 @@ export function PatternEditor() {
     >
       {pattern.isBuiltIn ? (
         <View>
-          <Text kind="heading">{`${pattern.name} ${countsText(pattern)}`}</Text>
-          <Text kind="subtle">Its counts are fixed. Duplicate it to change them.</Text>
+          <Text variant="heading">{`${pattern.name} ${countsText(pattern)}`}</Text>
+          <Text variant="subtle">Its counts are fixed. Duplicate it to change them.</Text>
         </View>
       ) : (
         <>
@@ -123,13 +123,18 @@ export function PatternEditor() {
       {!isNew && (
         <View className="gap-2">
           <Button
-            look="outline"
+            variant="outline"
             icon="copy"
             label="Duplicate"
             onPress={() => unlessLocked(OWN_PATTERN, duplicate)}
           />
           {!pattern.isBuiltIn && (
-            <Button look="danger" icon="trash-2" label="Delete pattern" onPress={confirmDelete} />
+            <Button
+              variant="danger"
+              icon="trash-2"
+              label="Delete pattern"
+              onPress={confirmDelete}
+            />
           )}
         </View>
       )}

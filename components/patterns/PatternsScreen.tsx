@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { Screen } from '@/components/shell/Screen';
-import { AddButton, Button } from '@/components/ui/Button';
-import { RowGroup } from '@/components/ui/Card';
+import { AddButton } from '@/components/ui/AddButton';
+import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { useLock } from '@/components/unlock/useLock';
 import { countsText, paceAndLengthText } from '@/lib/breathing/patterns';
 import { OWN_PATTERN, withClassic } from '@/lib/practice/unlock';
@@ -47,7 +48,7 @@ export function PatternsScreen() {
                 aside={
                   <Button
                     size="icon"
-                    look="quiet"
+                    variant="quiet"
                     icon="edit-2"
                     label={`Edit ${name}`}
                     onPress={() => edit({ id })}

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
 
 import { Text } from '@/components/ui/Text';
 import type { WeekDot } from '@/lib/practice/words';
@@ -17,7 +18,7 @@ export const WeekDots = ({ week, dotSize, spoken }: Props) => (
     {week.map(({ letter, mark, isToday }, index) => (
       <View key={index} className="flex-1 items-center gap-1">
         <DayDot mark={mark} size={dotSize} />
-        <Text className={`text-xs ${isToday ? 'font-bold' : 'text-subtle'}`}>{letter}</Text>
+        <Text className={twMerge('text-xs', isToday ? 'font-bold' : 'text-subtle')}>{letter}</Text>
       </View>
     ))}
   </View>

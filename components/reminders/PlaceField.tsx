@@ -46,7 +46,7 @@ export function PlaceField({ value, onChange, error }: Props) {
       />
       {Platform.OS !== 'web' && (
         <Button
-          look="outline"
+          variant="outline"
           icon="crosshair"
           label="Use my current location"
           busy={busy}
@@ -54,7 +54,7 @@ export function PlaceField({ value, onChange, error }: Props) {
           onPress={locate}
         />
       )}
-      {problem ? <Text kind="error">{problem}</Text> : null}
+      {problem ? <Text variant="error">{problem}</Text> : null}
     </View>
   );
 }

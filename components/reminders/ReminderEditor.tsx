@@ -5,8 +5,9 @@ import { CHECK_FIELDS, SaveFooter } from '@/components/shell/SaveFooter';
 import { Screen } from '@/components/shell/Screen';
 import { useForm } from '@/components/shell/useForm';
 import { Button } from '@/components/ui/Button';
-import { Choice, MultiChoice } from '@/components/ui/Choice';
+import { Choice } from '@/components/ui/Choice';
 import { Field } from '@/components/ui/Field';
+import { MultiChoice } from '@/components/ui/MultiChoice';
 import { useLock } from '@/components/unlock/useLock';
 import { WEEK_ORDER, weekdayName } from '@/lib/practice/days';
 import { readReminderForm, reminderFormOf } from '@/lib/reminders/form';
@@ -120,7 +121,7 @@ export function ReminderEditor() {
         error={errors.label}
       />
       {existing && (
-        <Button look="danger" icon="trash-2" label="Delete reminder" onPress={confirmDelete} />
+        <Button variant="danger" icon="trash-2" label="Delete reminder" onPress={confirmDelete} />
       )}
     </Screen>
   );

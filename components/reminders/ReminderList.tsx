@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 import { Linking, Platform } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
-import { RowGroup } from '@/components/ui/Card';
 import { Message } from '@/components/ui/Message';
-import { Row, Switch } from '@/components/ui/Row';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Switch } from '@/components/ui/Switch';
 import { useLock } from '@/components/unlock/useLock';
 import { NEED_WORDS, unmetNeeds, type Need } from '@/lib/reminders/access';
 import { describeReminder, isWanted } from '@/lib/reminders/rules';

@@ -6,7 +6,7 @@ import { useFocusEffect } from 'expo-router';
 import { Platform } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Labelled } from '@/components/ui/Field';
+import { Labelled } from '@/components/ui/Labelled';
 import { timeAsUtcDate, timeOfUtcDate, timeText } from '@/lib/reminders/time';
 import { bestEffort } from '@/utils/failures';
 
@@ -40,7 +40,7 @@ export function TimeField({ value, onChange }: TimeFieldProps) {
       {Platform.OS === 'android' ? (
         // Opened by a call: as a component, the dialog starts over at every render.
         <Button
-          look="outline"
+          variant="outline"
           icon="clock"
           label={timeText(value)}
           onPress={() => DateTimePickerAndroid.open(picker)}

@@ -1,9 +1,9 @@
 import { Screen } from '@/components/shell/Screen';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { RowGroup } from '@/components/ui/Card';
 import { Message } from '@/components/ui/Message';
 import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { APP_NAME } from '@/utils/identity';
 
 interface Props {
@@ -15,7 +15,7 @@ interface Props {
 export const SafetyNotice = ({ onAccept, stopped }: Props) => (
   <Screen
     title="Safety notice"
-    place="alone"
+    variant="alone"
     footer={<Button size="large" label="I understand" testID="safety-accept" onPress={onAccept} />}
   >
     <Message

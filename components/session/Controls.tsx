@@ -18,7 +18,7 @@ export function Controls() {
       <View className="flex-row items-center gap-7">
         <Button
           size="icon"
-          look="outline"
+          variant="outline"
           className="h-14 w-14"
           icon={musicOn ? 'volume-2' : 'volume-x'}
           label={musicOn ? 'Turn music off' : 'Turn music on'}
@@ -26,7 +26,7 @@ export function Controls() {
         />
         <Button
           size="icon"
-          look={paused ? 'primary' : 'outline'}
+          variant={paused ? 'primary' : 'outline'}
           className="h-[72px] w-[72px]"
           testID="session-pause"
           icon={paused ? 'play' : 'pause'}
@@ -35,7 +35,7 @@ export function Controls() {
         />
         <Button
           size="icon"
-          look="outline"
+          variant="outline"
           className="h-14 w-14"
           testID="session-stop"
           icon="square"
@@ -44,7 +44,7 @@ export function Controls() {
         />
       </View>
       <Button
-        look="quiet"
+        variant="quiet"
         label="Feeling unwell? Stop"
         className="max-w-full"
         onPress={stopUnwell}

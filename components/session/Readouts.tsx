@@ -60,10 +60,10 @@ export function TimeReadout() {
   );
   return (
     <View className="items-center">
-      <Text kind="strong" testID="session-time" className="text-center" style={EVEN_DIGITS}>
+      <Text variant="strong" testID="session-time" className="text-center" style={EVEN_DIGITS}>
         {time}
       </Text>
-      <Text kind="subtle" testID="session-cycle" style={EVEN_DIGITS}>
+      <Text variant="subtle" testID="session-cycle" style={EVEN_DIGITS}>
         {cycle}
       </Text>
     </View>

@@ -6,11 +6,13 @@ import { leaveSession } from '@/components/shell/navigation';
 import { Screen } from '@/components/shell/Screen';
 import { ToHome } from '@/components/shell/ToHome';
 import { Button } from '@/components/ui/Button';
-import { Card, RowGroup } from '@/components/ui/Card';
-import { Choice, ONE_TO_FIVE } from '@/components/ui/Choice';
+import { Card } from '@/components/ui/Card';
+import { ONE_TO_FIVE } from '@/components/ui/Chips';
+import { Choice } from '@/components/ui/Choice';
 import { Figure } from '@/components/ui/Figure';
 import { Message } from '@/components/ui/Message';
 import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { isLongEnough, SHORTEST_RECORDED_SEC } from '@/lib/practice/record';
 import { streakOn } from '@/lib/practice/streak';
 import { journal } from '@/stores/journalStore';
@@ -72,7 +74,7 @@ export function SummaryScreen() {
   return (
     <Screen
       title="Summary"
-      place="alone"
+      variant="alone"
       footer={
         <Button
           size="large"

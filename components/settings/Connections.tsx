@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
 
-import { RowGroup } from '@/components/ui/Card';
-import { Row, SwitchRow } from '@/components/ui/Row';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { useDevice } from '@/stores/deviceStore';
 import { switchHealthSync, useHealth } from '@/stores/healthStore';
@@ -28,7 +29,7 @@ function HealthSwitch() {
     <>
       <SwitchRow title="Health sync" detail={HEALTH_DETAIL} on={on} onChange={switchHealthSync} />
       {problem && (
-        <Text kind="error" className="px-4 pb-3">
+        <Text variant="error" className="px-4 pb-3">
           {HEALTH_PROBLEMS[problem]}
         </Text>
       )}

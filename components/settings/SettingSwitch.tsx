@@ -1,4 +1,4 @@
-import { SwitchRow } from '@/components/ui/Row';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { settings } from '@/stores/settingsStore';
 
 interface Props {

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 
 import { Screen } from '@/components/shell/Screen';
-import { RowGroup } from '@/components/ui/Card';
 import { Choice } from '@/components/ui/Choice';
 import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { settings, useGoalMinutes, usePro } from '@/stores/settingsStore';
 
 import { Connections } from './Connections';
@@ -20,7 +20,7 @@ export function SettingsScreen() {
   const goalMinutes = useGoalMinutes();
   const pro = usePro();
   return (
-    <Screen title="Settings" place="tab">
+    <Screen title="Settings" variant="tab">
       <RowGroup title="Practice">
         <Row
           icon="target"

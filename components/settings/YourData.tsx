@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
-import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { deleteAllData, exportSetAside } from '@/stores/allData';
 import { exportJournal, journal } from '@/stores/journalStore';
 import { showNotice } from '@/stores/noticeStore';

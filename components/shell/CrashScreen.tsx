@@ -15,7 +15,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
   return (
     <Screen
       title={APP_NAME}
-      place="alone"
+      variant="alone"
       footer={<Button size="large" label="Back to Home" onPress={backToHome} />}
     >
       <Message

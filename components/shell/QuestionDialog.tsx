@@ -29,18 +29,18 @@ export function QuestionDialog() {
           <AlertDialog.Content className="max-h-full w-full max-w-sm rounded-2xl border border-border bg-card web:max-h-[90vh]">
             <ScrollView contentContainerClassName="gap-3 p-5">
               <AlertDialog.Title asChild>
-                <Text kind="heading">{question.title}</Text>
+                <Text variant="heading">{question.title}</Text>
               </AlertDialog.Title>
               <AlertDialog.Description asChild>
                 <Text className="mb-2 text-subtle">{question.text}</Text>
               </AlertDialog.Description>
               <Button
-                look={question.isHarmless ? 'primary' : 'danger'}
+                variant={question.isHarmless ? 'primary' : 'danger'}
                 label={question.confirmLabel}
                 onPress={() => answerQuestion(true)}
               />
               <AlertDialog.Cancel asChild>
-                <Button look="outline" label={question.cancelLabel ?? 'Cancel'} />
+                <Button variant="outline" label={question.cancelLabel ?? 'Cancel'} />
               </AlertDialog.Cancel>
             </ScrollView>
           </AlertDialog.Content>

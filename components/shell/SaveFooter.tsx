@@ -13,7 +13,7 @@ export const CHECK_FIELDS = 'Not saved. Check the marked fields.';
 
 export const SaveFooter = ({ problem, onSave, busy, testID }: Props) => (
   <>
-    {problem && <Text kind="error">{problem}</Text>}
+    {problem && <Text variant="error">{problem}</Text>}
     <Button label="Save" onPress={onSave} busy={busy} disabled={busy} testID={testID} />
   </>
 );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { twMerge } from 'tailwind-merge';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
@@ -16,7 +17,7 @@ export const PAGE = 'w-full max-w-page self-center p-4';
 interface Props {
   title: string;
   /** 'tab' sits above the tab bar, 'pushed' has a Back button, and 'alone' has neither. */
-  place?: 'tab' | 'pushed' | 'alone';
+  variant?: 'tab' | 'pushed' | 'alone';
   /** Stays in view at the bottom, above the keyboard. */
   footer?: ReactNode;
   /** Floats over the content. */
@@ -26,9 +27,9 @@ interface Props {
   children: ReactNode;
 }
 
-export function Screen({ title, place = 'pushed', footer, overlay, isList, children }: Props) {
+export function Screen({ title, variant = 'pushed', footer, overlay, isList, children }: Props) {
   const insets = useSafeAreaInsets();
-  const padding = { paddingTop: insets.top, paddingBottom: place === 'tab' ? 0 : insets.bottom };
+  const padding = { paddingTop: insets.top, paddingBottom: variant === 'tab' ? 0 : insets.bottom };
   return (
     <View className="flex-1 bg-background" style={padding}>
       <AboveKeyboard>
@@ -36,17 +37,17 @@ export function Screen({ title, place = 'pushed', footer, overlay, isList, child
           <Text
             role="heading"
             aria-level={1}
-            kind="heading"
-            className={`py-1 text-center ${place === 'pushed' ? 'px-12' : 'px-4'}`}
+            variant="heading"
+            className={twMerge('py-1 text-center', variant === 'pushed' ? 'px-12' : 'px-4')}
           >
             {title}
           </Text>
-          {place === 'pushed' && (
+          {variant === 'pushed' && (
             <Button
               label="Back"
               icon="arrow-left"
               size="icon"
-              look="quiet"
+              variant="quiet"
               className="absolute left-1"
               onPress={goBack}
             />
@@ -57,13 +58,13 @@ export function Screen({ title, place = 'pushed', footer, overlay, isList, child
           {isList ? (
             children
           ) : (
-            <PageScroll className={`${PAGE} grow gap-5 ${overlay ? 'pb-24' : ''}`}>
+            <PageScroll className={twMerge(PAGE, 'grow gap-5', !!overlay && 'pb-24')}>
               {children}
             </PageScroll>
           )}
           {overlay}
         </View>
-        {footer && <View className={`${PAGE} gap-2 pt-2`}>{footer}</View>}
+        {footer && <View className={twMerge(PAGE, 'gap-2 pt-2')}>{footer}</View>}
       </AboveKeyboard>
     </View>
   );

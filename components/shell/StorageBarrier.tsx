@@ -26,7 +26,7 @@ const BARRIERS = {
 export function StorageBarrier({ status }: { status: keyof typeof BARRIERS }) {
   const { action, ...words } = BARRIERS[status];
   return (
-    <Screen title={APP_NAME} place="alone" footer={action && <Button size="large" {...action} />}>
+    <Screen title={APP_NAME} variant="alone" footer={action && <Button size="large" {...action} />}>
       <Message icon="database" {...words} />
     </Screen>
   );

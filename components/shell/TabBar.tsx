@@ -1,6 +1,7 @@
 import type { Tabs } from 'expo-router';
 import type { ComponentProps } from 'react';
 import { Pressable, View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -34,7 +35,10 @@ export const TabBar = ({ state, navigation, insets }: Props) => (
           <Icon name={icon} size={22} color={selected ? 'link' : 'subtle'} />
           <Text
             maxFontSizeMultiplier={1.4}
-            className={`text-[12px] leading-[16px] ${selected ? 'font-semibold text-link' : 'text-subtle'}`}
+            className={twMerge(
+              'text-[12px] leading-[16px]',
+              selected ? 'font-semibold text-link' : 'text-subtle',
+            )}
           >
             {title}
           </Text>

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
 
 import { Text } from '@/components/ui/Text';
 import { dayText, WEEK_ORDER, weekdayInitial } from '@/lib/practice/days';
@@ -28,11 +29,15 @@ function DayCell({ day, mark, isToday }: { day: Day; mark: DayMark; isToday: boo
       accessible
       role="img"
       aria-label={`${dayText(day, 'd MMMM')}${isToday ? ', today' : ''}: ${MARK_WORDS[mark]}`}
-      className={`h-8 w-8 items-center justify-center rounded-full ${CELL[mark]}`}
+      className={twMerge('h-8 w-8 items-center justify-center rounded-full', CELL[mark])}
     >
       <Text
         maxFontSizeMultiplier={1.4}
-        className={`text-[14px] leading-[18px] ${mark === 'met' ? 'text-onPrimary' : ''} ${isToday ? 'font-bold underline' : ''}`}
+        className={twMerge(
+          'text-[14px] leading-[18px]',
+          mark === 'met' && 'text-onPrimary',
+          isToday && 'font-bold underline',
+        )}
       >
         {Number(day.slice(8))}
       </Text>
@@ -64,7 +69,7 @@ export const Calendar = ({ month, today, seconds, goalMinutes }: Props) => (
         ))}
       </View>
     ))}
-    <Text kind="subtle" className="mt-1 text-center">
+    <Text variant="subtle" className="mt-1 text-center">
       Filled: goal met · Ringed: practised
     </Text>
   </View>

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
+import { twMerge } from 'tailwind-merge';
 
 import { Text } from '@/components/ui/Text';
 import { dayText, weekdayInitial, weekdayOf } from '@/lib/practice/days';
@@ -62,7 +63,7 @@ export function MinutesChart({ period: { days, title }, seconds, goalMinutes }: 
             strokeDasharray="4 4"
           />
         </Svg>
-        <View className={`flex-row ${isWeek ? 'justify-around' : 'justify-between'}`}>
+        <View className={twMerge('flex-row', isWeek ? 'justify-around' : 'justify-between')}>
           {(isWeek ? days : [days[0]!, days[Math.floor(days.length / 2)]!, days.at(-1)!]).map(
             (day) => (
               <Text key={day} className="text-xs text-subtle">
@@ -72,7 +73,7 @@ export function MinutesChart({ period: { days, title }, seconds, goalMinutes }: 
           )}
         </View>
       </View>
-      <Text kind="subtle" className="text-center">
+      <Text variant="subtle" className="text-center">
         {total} min in all · dashed line: {goalMinutes} min goal
       </Text>
     </View>

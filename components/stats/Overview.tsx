@@ -2,9 +2,11 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Card, SectionTitle } from '@/components/ui/Card';
-import { Choice, type Option } from '@/components/ui/Choice';
+import { Card } from '@/components/ui/Card';
+import { type Option } from '@/components/ui/Chips';
+import { Choice } from '@/components/ui/Choice';
 import { Figure } from '@/components/ui/Figure';
+import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { periodOf, type PeriodKind } from '@/lib/practice/periods';
 import { wholeMinutes } from '@/lib/practice/streak';
@@ -30,17 +32,17 @@ const Pager = ({ title, of, back, onChange }: PagerProps) => (
   <View className="-m-2 flex-row items-center">
     <Button
       size="icon"
-      look="quiet"
+      variant="quiet"
       icon="chevron-left"
       label={`Previous ${of}`}
       onPress={() => onChange(back + 1)}
     />
-    <Text kind="strong" className="flex-1 text-center">
+    <Text variant="strong" className="flex-1 text-center">
       {title}
     </Text>
     <Button
       size="icon"
-      look="quiet"
+      variant="quiet"
       icon="chevron-right"
       label={`Next ${of}`}
       disabled={back === 0}

@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
 import { FlatList } from 'react-native';
+import { twMerge } from 'tailwind-merge';
 
 import { PAGE, Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Loading } from '@/components/ui/Message';
+import { Loading } from '@/components/ui/Loading';
 import { Row } from '@/components/ui/Row';
 import { countsText } from '@/lib/breathing/patterns';
 import { dayText } from '@/lib/practice/days';
@@ -40,13 +41,13 @@ export function StatsScreen() {
   }
 
   return (
-    <Screen title="Stats" place="tab" isList>
+    <Screen title="Stats" variant="tab" isList>
       {loaded ? (
         <FlatList
           data={history}
           initialNumToRender={2}
           windowSize={5}
-          contentContainerClassName={`${PAGE} gap-2`}
+          contentContainerClassName={twMerge(PAGE, 'gap-2')}
           ListHeaderComponent={Overview}
           renderItem={({ item }) => (
             <Card className="p-0">
@@ -56,7 +57,7 @@ export function StatsScreen() {
                 aside={
                   <Button
                     size="icon"
-                    look="quiet"
+                    variant="quiet"
                     icon="trash-2"
                     label={`Delete the session of ${whenText(item)}`}
                     onPress={() => confirmDelete(item)}

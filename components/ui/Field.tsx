@@ -1,31 +1,9 @@
-import type { ReactNode } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import { usePalette } from '@/lib/theme/usePalette';
 
-import { Text } from './Text';
-
-export interface Labelling {
-  label: string;
-  /** For a control whose purpose is plain to see; screen readers still get the label. */
-  hideLabel?: boolean;
-  hint?: string;
-  error?: string;
-  className?: string;
-}
-
-/** A control with its label above, and its hint or error below. */
-export function Labelled(props: Labelling & { children: ReactNode }) {
-  const { label, hideLabel, hint, error, className, children } = props;
-  return (
-    <View className={twMerge('gap-1.5', className)}>
-      {!hideLabel && <Text kind="label">{label}</Text>}
-      {children}
-      {error ? <Text kind="error">{error}</Text> : hint && <Text kind="subtle">{hint}</Text>}
-    </View>
-  );
-}
+import { Labelled, type Labelling } from './Labelled';
 
 export function Field(props: Labelling & TextInputProps) {
   const { label, hideLabel, hint, error, className, ...input } = props;

@@ -11,10 +11,10 @@ interface Props {
 /** A number over its name. Figures share a row equally. */
 export const Figure = ({ value, label, testID }: Props) => (
   <View accessible className="flex-1 items-center">
-    <Text kind="title" testID={testID}>
+    <Text variant="title" testID={testID}>
       {value}
     </Text>
-    <Text kind="subtle" className="text-center">
+    <Text variant="subtle" className="text-center">
       {label}
     </Text>
   </View>

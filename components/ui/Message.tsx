@@ -1,6 +1,4 @@
-import { ActivityIndicator, View } from 'react-native';
-
-import { usePalette } from '@/lib/theme/usePalette';
+import { View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -17,13 +15,9 @@ export const Message = ({ icon, title, text }: Props) => (
     <View className="mb-2 h-14 w-14 items-center justify-center rounded-2xl bg-tint">
       <Icon name={icon} size={26} color="link" />
     </View>
-    <Text role="heading" aria-level={2} kind="heading" className="max-w-full text-center">
+    <Text role="heading" aria-level={2} variant="heading" className="max-w-full text-center">
       {title}
     </Text>
     {text && <Text className="max-w-full text-center text-subtle">{text}</Text>}
   </View>
-);
-
-export const Loading = () => (
-  <ActivityIndicator aria-label="Loading" color={usePalette().accent} className="py-12" />
 );

@@ -2,9 +2,9 @@ import { cva, type VariantProps } from 'class-variance-authority';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
-const textLook = cva('text-foreground', {
+const textClasses = cva('text-foreground', {
   variants: {
-    kind: {
+    variant: {
       body: 'text-base',
       strong: 'text-base font-medium',
       title: 'text-2xl font-semibold tracking-tight',
@@ -14,10 +14,16 @@ const textLook = cva('text-foreground', {
       error: 'text-sm text-danger',
     },
   },
-  defaultVariants: { kind: 'body' },
+  defaultVariants: { variant: 'body' },
 });
 
-export function Text({ kind, className, ...props }: TextProps & VariantProps<typeof textLook>) {
-  const role = kind === 'error' ? 'alert' : undefined;
-  return <NativeText role={role} className={twMerge(textLook({ kind }), className)} {...props} />;
+export function Text({
+  variant,
+  className,
+  ...props
+}: TextProps & VariantProps<typeof textClasses>) {
+  const role = variant === 'error' ? 'alert' : undefined;
+  return (
+    <NativeText role={role} className={twMerge(textClasses({ variant }), className)} {...props} />
+  );
 }

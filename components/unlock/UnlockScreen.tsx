@@ -4,9 +4,9 @@ import { goBack } from '@/components/shell/navigation';
 import { Screen } from '@/components/shell/Screen';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { RowGroup } from '@/components/ui/Card';
 import { Message } from '@/components/ui/Message';
 import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { usePro } from '@/stores/settingsStore';
 import { attemptUnlock, forgetAttempt, useUnlock, type UnlockAttempt } from '@/stores/unlockStore';
 
@@ -39,7 +39,7 @@ export function UnlockScreen() {
         onPress={() => attemptUnlock('purchase')}
       />
       <Button
-        look="quiet"
+        variant="quiet"
         label="Restore purchase"
         disabled={working}
         onPress={() => attemptUnlock('restore')}

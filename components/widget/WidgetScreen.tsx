@@ -3,9 +3,9 @@ import { Platform } from 'react-native';
 import { Screen } from '@/components/shell/Screen';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { RowGroup } from '@/components/ui/Card';
-import { Loading } from '@/components/ui/Message';
+import { Loading } from '@/components/ui/Loading';
 import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { startOf } from '@/lib/practice/days';
 import { showNotice } from '@/stores/noticeStore';
 import { useDefaultPattern } from '@/stores/patternStore';
@@ -56,7 +56,7 @@ export function WidgetScreen() {
       {pinWidget && (
         <>
           <Button label="Add the wide widget" icon="plus" onPress={() => pin('medium')} />
-          <Button label="Add the small widget" look="outline" onPress={() => pin('small')} />
+          <Button label="Add the small widget" variant="outline" onPress={() => pin('small')} />
         </>
       )}
       <RowGroup title="How to add it">

@@ -1,0 +1,57 @@
+// What Choice and MultiChoice share.
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
+
+import { Icon, type IconName } from './Icon';
+import type { Labelling } from './Labelled';
+import { Text } from './Text';
+
+export interface Option<T> {
+  value: T;
+  label: string;
+  spoken?: string;
+  icon?: IconName;
+  testID?: string;
+}
+
+export const ONE_TO_FIVE: Option<number>[] = [1, 2, 3, 4, 5].map((value) => ({
+  value,
+  label: String(value),
+  spoken: `${value} of 5`,
+}));
+
+export interface ChipsProps<T> extends Labelling {
+  options: readonly Option<T>[];
+  /** Chips in each row. Without it they share one. */
+  perRow?: number;
+}
+
+export const chipClasses = (isChosen: boolean) =>
+  twMerge(
+    'min-h-11 grow flex-row items-center justify-center gap-1.5 rounded-lg border px-1 py-1 active:opacity-70',
+    isChosen ? 'border-primary bg-primary' : 'border-border bg-card',
+  );
+
+export const ChipFace = ({ option, isChosen }: { option: Option<unknown>; isChosen: boolean }) => (
+  <>
+    {option.icon && <Icon name={option.icon} size={14} color={isChosen ? 'onPrimary' : 'subtle'} />}
+    <Text variant="label" className={twMerge('shrink text-center', isChosen && 'text-onPrimary')}>
+      {option.label}
+    </Text>
+  </>
+);
+
+/** Cells of one width, so that rows are even. Only a label too large for its cell widens it. */
+export function ChipGrid({ perRow, children }: { perRow?: number; children: ReactNode[] }) {
+  const minWidth = `${Math.floor(10_000 / (perRow ?? children.length)) / 100}%` as const;
+  return (
+    <View className="-m-[3px] flex-row flex-wrap">
+      {children.map((chip, index) => (
+        <View key={index} className="max-w-full p-[3px]" style={{ minWidth }}>
+          {chip}
+        </View>
+      ))}
+    </View>
+  );
+}
