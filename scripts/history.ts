@@ -1,8 +1,8 @@
 // Made-up practice histories, in the stored format, for the tests and the benchmark.
 import { CLASSIC } from '@/lib/breathing/patterns';
-import { dayOf, shiftDay, startOf } from '@/lib/practice/days';
-import { sessionRecord } from '@/lib/practice/record';
-import { encode, PAGE_CHARACTERS, pageKey } from '@/lib/storage/format';
+import { dayOf, shiftDay, startOf, utcOffsetMinAt } from '@/lib/practice/days';
+import { sessionRecord, sessionStart } from '@/lib/practice/record';
+import { encode, FORMAT_VERSION, PAGE_CHARACTERS, pageKey } from '@/lib/storage/format';
 import { MOODS, type Day, type JournalEntry, type Session } from '@/types/records';
 
 /** A repeatable sequence from 0 to 1 (Park and Miller's generator). */
@@ -16,14 +16,19 @@ const idFor = (kind: string, serial: number) => `${kind}-${serial}`.padStart(36,
 
 export function sessionOn(day: Day, seconds: number, minuteOfDay = 8 * 60): Session {
   const startedAtMs = startOf(day).getTime() + minuteOfDay * 60_000;
-  const start = { id: idFor('session', startedAtMs), pattern: CLASSIC, startedAtMs, day };
+  const start = sessionStart(idFor('session', startedAtMs), CLASSIC, startedAtMs);
   return sessionRecord(start, seconds * 1000);
 }
 
 export function entryOn(day: Day, text: string, fields: Partial<JournalEntry> = {}): JournalEntry {
   const at = startOf(day).getTime() + 60_000;
   const createdAt = new Date(at).toISOString();
-  const usual = { sessionId: null, mood: 'calm', stress: 2 } as const;
+  const usual = {
+    sessionId: null,
+    mood: 'calm',
+    stress: 2,
+    utcOffsetMin: utcOffsetMinAt(at),
+  } as const;
   return { id: idFor('entry', at), text, createdAt, updatedAt: createdAt, ...usual, ...fields };
 }
 
@@ -54,24 +59,19 @@ const ACCEPTED_SETTINGS = {
   id: 'settings',
   updatedAt: '2026-01-01T00:00:00.000Z',
   disclaimerAcceptedAt: '2026-01-01T00:00:00.000Z',
-  hapticsOn: true,
-  musicVolume: 0.5,
-  phaseTonesOn: false,
-  settleInOn: false,
   healthSyncOn: false,
-  healthSyncSince: null,
-  cloudSyncOn: false,
-  gameOn: false,
   proUnlocked: false,
-  defaultPatternId: CLASSIC.id,
 };
 
 type Tables = { settings?: object } & Partial<
-  Record<'sessions' | 'journal' | 'patterns' | 'reminders' | 'goal', object[]>
+  Record<'sessions' | 'journal' | 'drafts' | 'patterns' | 'reminders' | 'goal', object[]>
 >;
 
 /** The keys of an app that holds these records, and whose safety notice has been accepted. */
-export function storageWith({ settings, ...tables }: Tables = {}): Record<string, string> {
+export function storageWith(
+  { settings, ...tables }: Tables = {},
+  version = FORMAT_VERSION,
+): Record<string, string> {
   const keys: Record<string, string> = {};
   const all = { ...tables, settings: [{ ...ACCEPTED_SETTINGS, ...settings }] };
   for (const [name, records] of Object.entries(all)) {
@@ -86,7 +86,7 @@ export function storageWith({ settings, ...tables }: Tables = {}): Record<string
       room -= size;
       pages.at(-1)!.push(record);
     }
-    pages.forEach((page, number) => (keys[pageKey(name, number)] = encode(page)));
+    pages.forEach((page, number) => (keys[pageKey(name, number)] = encode(page, version)));
   }
   return keys;
 }

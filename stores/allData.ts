@@ -1,31 +1,44 @@
-import { exportText, removeExports } from '@/lib/services/export';
+import { removeSharedFiles } from '@/lib/services/files';
 import { syncBackend } from '@/lib/services/sync';
-import { listKeys, readKeys } from '@/lib/storage/disk';
-import { ASIDE_PREFIX } from '@/lib/storage/format';
+import { bestEffort, reportFailure } from '@/utils/failures';
 
-import { EVERY } from './collections';
+import { ALL_COLLECTIONS } from './collections';
 import { useHealth } from './healthStore';
 import { useLiveSession } from './liveSessionStore';
 import { showNotice } from './noticeStore';
-import { disk, useStorage } from './storageStore';
+import { useLaunchSnapshot } from './progressStore';
+import { disk, setStatus, useStorage } from './storageStore';
 
-/** Leaves a first-launch app. The listeners then empty the widget and cancel the reminders. */
-export async function deleteAllData() {
-  removeExports();
-  await disk.erase(() => {
-    for (const collection of EVERY) collection.open([]);
-    useStorage.setState({ readFailed: false, damageFound: false, hasSetAside: false });
-    useLiveSession.setState({ outcome: null });
-    useHealth.setState({ problem: null });
-    showNotice(null);
-  });
-  await syncBackend.clear();
+/** Reads what has not been read: the history at launch, or pages whose read failed. */
+export async function readRemaining() {
+  const unread = () => ALL_COLLECTIONS.filter((collection) => !collection.isWhole());
+  await Promise.all(unread().map((collection) => collection.read()));
+  useStorage.setState({ readFailed: unread().length > 0 });
 }
 
-/** Damaged values as they were found, so that their words can be recovered by hand. */
-export async function exportSetAside() {
-  const keys = (await listKeys()).filter((key) => key.startsWith(ASIDE_PREFIX));
-  const texts = await readKeys(keys);
-  const blocks = keys.map((key, index) => `${key}\n${texts[index] ?? '(could not be read)'}\n`);
-  await exportText('set-aside-data.txt', blocks.join('\n'));
+function forgetEverything() {
+  for (const collection of ALL_COLLECTIONS) collection.open([]);
+  useStorage.setState({ readFailed: false, damageFound: false, hasSetAside: false });
+  useLaunchSnapshot.setState({ snapshot: null });
+  useLiveSession.setState({ outcome: null });
+  useHealth.setState({ problem: null });
+  showNotice(null);
+}
+
+/**
+ * Leaves a first-launch app. No screen is open meanwhile, and nothing can be written. The listeners
+ * then empty the widget and cancel the reminders.
+ */
+export async function deleteAllData() {
+  setStatus('erasing');
+  void bestEffort(removeSharedFiles);
+  try {
+    await disk.erase();
+  } catch (error) {
+    reportFailure(error);
+    return setStatus('eraseFailed');
+  }
+  forgetEverything();
+  setStatus('ready');
+  await bestEffort(syncBackend.clear);
 }

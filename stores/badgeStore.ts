@@ -1,9 +1,10 @@
 import { createLocalGameNetwork } from '@/lib/services/game/local';
-import { badgeSchema } from '@/lib/storage/schemas';
+import { TABLES } from '@/lib/storage/tables';
 
-import { createCollection } from './collection';
+import { createCollection, hookFor } from './collection';
 
 /** A badge's id is its code, so two devices that earn it hold the same record. */
-export const badges = createCollection('badges', badgeSchema);
+export const badges = createCollection(TABLES.badges);
+export const useBadges = hookFor(badges);
 
 export const gameNetwork = createLocalGameNetwork(badges.all);

@@ -1,115 +1,115 @@
 import * as v from 'valibot';
-import { create } from 'zustand';
+import { createStore, useStore, type StoreApi } from 'zustand';
 
-import { tombstoneSchema, type Schema } from '@/lib/storage/schemas';
-import { Table } from '@/lib/storage/table';
+import { FORMAT_VERSION, validRecords } from '@/lib/storage/format';
+import { Table, type TableFormat } from '@/lib/storage/table';
 import { editStamp } from '@/lib/sync/merge';
-import { isTombstone, type Row, type Tombstone } from '@/types/records';
+import { NEVER_EDITED } from '@/types/fields';
+import { isTombstone, tombstoneSchema, type Row, type Tombstone } from '@/types/records';
 
 import { disk } from './storageStore';
 
-type Unstamped<T> = T extends unknown ? Omit<T, 'updatedAt'> : never;
+/** 'partial' has been read, but some of its pages could not be. */
+export type ReadStatus = 'loading' | 'partial' | 'whole';
+
+interface State<T> {
+  records: T[];
+  tombstones: Tombstone[];
+  status: ReadStatus;
+}
+
+export type Collection<T extends Row> = ReturnType<typeof createCollection<T>>;
+
+export const stampAfter = (...replaced: (Row | undefined)[]) => editStamp(replaced, Date.now());
+
+const looksDeleted = (row: unknown) => row instanceof Object && 'deleted' in row;
 
 /**
- * A zustand store that writes through to a table. A change shows at once; the promise it returns
- * says whether it was also stored. One that was not stays queued on the disk.
+ * A store that writes through to a table. A change shows at once. Its promise resolves to true
+ * once it is stored, which may take a retry, or to false if the data is erased first.
+ *
+ * `save` and `remove` are the user's edits: they stamp the row, and so win a merge.
+ * `put` and `drop` change rows without a trace: device fields, rows from elsewhere, clearing up.
  */
-export function createCollection<T extends Row>(name: string, recordSchema: Schema<T>) {
-  const schema: Schema<T | Tombstone> = v.lazy((row) =>
-    row instanceof Object && 'deleted' in row ? tombstoneSchema : recordSchema,
-  );
-  const use = create(() => ({
-    records: [] as T[],
-    tombstones: [] as Tombstone[],
-    loaded: false,
-    isWhole: false,
-  }));
-  let table = new Table(disk, name, schema, []);
+export function createCollection<T extends Row>(recordFormat: TableFormat<T>) {
+  const schema = v.lazy((row) => (looksDeleted(row) ? tombstoneSchema : recordFormat.schema));
+  const format: TableFormat<T | Tombstone> = { ...recordFormat, schema };
+  const store = createStore<State<T>>(() => ({ records: [], tombstones: [], status: 'loading' }));
+  let table = new Table(disk, format, []);
 
-  function publish(loaded = use.getState().loaded) {
+  function publish(status = store.getState().status) {
     const rows = table.rows();
     const records = rows.filter((row): row is T => !isTombstone(row));
-    use.setState({ records, tombstones: rows.filter(isTombstone), loaded, isWhole: table.isWhole });
+    store.setState({ records, tombstones: rows.filter(isTombstone), status });
   }
 
-  function published(stored: Promise<boolean>) {
-    publish();
+  function put(rows: readonly (T | Tombstone)[]): Promise<boolean> {
+    const stored = table.put(rows);
+    if (rows.length > 0) publish();
     return stored;
   }
-
-  const put = (rows: readonly (T | Tombstone)[]) => published(table.put(rows));
-  const stamp = (id: string) => editStamp(table.get(id), Date.now());
 
   function find(id: string): T | undefined {
     const row = table.get(id);
     return row && !isTombstone(row) ? row : undefined;
   }
 
-  async function amend(row: T | Tombstone | undefined, changes: object) {
-    return row ? put([{ ...row, ...changes }]) : false;
-  }
-
   return {
-    name,
-    use,
-    all: () => use.getState().records,
+    name: format.name,
+    store,
+    subscribe: store.subscribe,
+    all: () => store.getState().records,
+    tombstones: () => store.getState().tombstones,
     find,
     /** The record or its tombstone. */
     rowWithId: (id: string): Row | undefined => table.get(id),
-    isWhole: () => table.isWhole,
+    isWhole: () => store.getState().status === 'whole',
+    /** Resolves once every change so far is stored. */
+    whenStored: () => table.stored,
 
     /** Starts afresh on the keys now in storage. */
     open(keys: readonly string[]) {
       table.close();
-      table = new Table(disk, name, schema, keys);
-      publish(table.isWhole);
+      table = new Table(disk, format, keys);
+      publish(table.isWhole ? 'whole' : 'loading');
     },
 
     async read() {
       await table.read();
-      publish(true);
+      publish(table.isWhole ? 'whole' : 'partial');
     },
 
-    /** Adds or replaces a record as the user's edit. */
-    save: (record: Unstamped<T> & Pick<Row, 'id'>) =>
-      put([{ ...record, updatedAt: stamp(record.id) } as unknown as T]),
+    save: (record: T) => put([{ ...record, updatedAt: stampAfter(record, table.get(record.id)) }]),
 
-    edit: (id: string, changes: Partial<T>) =>
-      amend(find(id), { ...changes, updatedAt: stamp(id) }),
-
-    /** Sets fields that describe this device. That is no edit, so `updatedAt` stays. */
-    annotate: (id: string, changes: Partial<T>) => amend(table.get(id), changes),
-
-    async remove(id: string) {
+    /** `kept` is what the tombstone must still know. */
+    async remove(id: string, kept: Partial<Tombstone> = {}) {
       const record = find(id);
-      if (!record) return true;
-      const { healthSampleId } = record as Partial<Tombstone>;
-      return put([{ id, deleted: true, updatedAt: stamp(id), healthSampleId }]);
+      return !record || put([{ id, deleted: true, updatedAt: stampAfter(record), ...kept }]);
     },
 
-    /** Stores rows from elsewhere with the stamps they have. Rows that are not valid are left out. */
-    accept(rows: readonly Row[]) {
-      const results = rows.map((row) => v.safeParse(schema, row));
-      return put(results.flatMap((result) => (result.success ? [result.output] : [])));
-    },
+    put,
 
-    /** Removes rows and leaves no tombstone. */
-    async purge(ids: readonly string[]) {
-      return ids.length === 0 || published(table.drop(ids));
+    /** As `put`, for rows from outside the app. Those that are not valid are left out. */
+    putIfValid: (rows: Row[]) => put(validRecords(rows, FORMAT_VERSION, format)),
+
+    drop(ids: readonly string[]) {
+      const stored = table.drop(ids);
+      if (ids.length > 0) publish();
+      return stored;
     },
   };
 }
 
-/** A collection of one record, which has a default until it is first changed. */
-export function createSingleton<T extends Row>(name: string, schema: Schema<T>, initial: T) {
-  const collection = createCollection(name, schema);
-  const get = () => collection.find(initial.id) ?? initial;
-  return {
-    collection,
-    get,
-    useValue: <Value>(select: (record: T) => Value) =>
-      collection.use(({ records }) => select(records[0] ?? initial)),
-    change: (changes: Partial<T>) =>
-      collection.save({ ...get(), ...changes } as unknown as Unstamped<T> & Pick<Row, 'id'>),
+/** A collection of one record, which has its schema's defaults until it is first changed. */
+export function createSingleton<T extends Row>(format: TableFormat<T>) {
+  const collection = createCollection(format);
+  const defaults = v.parse(format.schema, { id: format.name, updatedAt: NEVER_EDITED });
+  return { ...collection, get: () => collection.find(defaults.id) ?? defaults };
+}
+
+/** The hook by which screens read a collection. */
+export function hookFor<T>({ store }: { store: StoreApi<State<T>> }) {
+  return function useCollection<Value>(select: (state: State<T>) => Value): Value {
+    return useStore(store, select);
   };
 }

@@ -6,10 +6,17 @@ import { checkpoints, sessions } from './sessionStore';
 import { goal, settings } from './settingsStore';
 
 /** The app cannot open without these: their defaults would pass for the user's choices. */
-export const ESSENTIAL = [settings.collection, goal.collection];
-/** Small, and read before the first screen. */
-export const SMALL = [...ESSENTIAL, patterns, reminders, badges, checkpoints, drafts];
-/** These grow with the years, and load behind the first screen. */
-export const HISTORY = [sessions, journal];
-export const EVERY = [...SMALL, ...HISTORY];
-export const SYNCED = [sessions, journal, patterns, reminders, badges, goal.collection];
+export const NEEDED_TO_OPEN = [settings, goal];
+
+/** These are small. The rest grow with the years, and load behind the first screen. */
+export const READ_BEFORE_FIRST_SCREEN = [
+  ...NEEDED_TO_OPEN,
+  patterns,
+  reminders,
+  badges,
+  checkpoints,
+];
+
+export const ALL_COLLECTIONS = [...READ_BEFORE_FIRST_SCREEN, sessions, journal, drafts];
+
+export const SYNCED_COLLECTIONS = [sessions, journal, patterns, reminders, badges, goal];

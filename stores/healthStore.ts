@@ -4,7 +4,7 @@ import { healthSink } from '@/lib/services/health';
 import type { HealthAccess } from '@/lib/services/health/types';
 import { reportAndUse } from '@/utils/failures';
 
-import { settings } from './settingsStore';
+import { changeSettings, settings } from './settingsStore';
 
 /** Why health sync is off although the user turned it on. */
 export const useHealth = create<{ problem: Exclude<HealthAccess, 'granted'> | null }>(() => ({
@@ -13,7 +13,7 @@ export const useHealth = create<{ problem: Exclude<HealthAccess, 'granted'> | nu
 
 export function turnHealthOff(problem: Exclude<HealthAccess, 'granted'> | null) {
   useHealth.setState({ problem });
-  if (settings.get().healthSyncOn) void settings.change({ healthSyncOn: false });
+  if (settings.get().healthSyncOn) void changeSettings({ healthSyncOn: false });
 }
 
 export async function switchHealthSync(on: boolean) {
@@ -21,5 +21,5 @@ export async function switchHealthSync(on: boolean) {
   const access = await healthSink.requestAccess().catch(reportAndUse('unavailable'));
   if (access !== 'granted') return turnHealthOff(access);
   useHealth.setState({ problem: null });
-  void settings.change({ healthSyncOn: true, healthSyncSince: new Date().toISOString() });
+  void changeSettings({ healthSyncOn: true });
 }

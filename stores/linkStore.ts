@@ -9,7 +9,7 @@ import { routeOfLink, tokenOfLink, type LinkedRoute } from '@/utils/links';
 
 import { openSession, stopIfAbandoned, useLiveSession } from './liveSessionStore';
 import { cancelQuestion } from './questionStore';
-import { tellSaved } from './sessionStore';
+import { tellInterrupted } from './sessionStore';
 
 /** Far more than a task in Recents outlives. */
 const TAPS_KEPT = 200;
@@ -30,7 +30,7 @@ function destinationOf(link: string): LinkedRoute {
   if (live) return '/session';
 
   // The session was left paused long ago. Start means a new one, not the old one's summary.
-  if (outcome && isLongEnough(outcome.session)) tellSaved(outcome.session);
+  if (outcome && isLongEnough(outcome.session)) void tellInterrupted(outcome.session);
   if (route === '/session') openSession();
   return route;
 }

@@ -3,8 +3,12 @@ import { create } from 'zustand';
 
 import { createRunner, SETTLE_IN_MS, type Runner, type Tick } from '@/lib/breathing/runner';
 import { momentAt, timelineOf, type Moment, type Timeline } from '@/lib/breathing/timeline';
-import { dayOf } from '@/lib/practice/days';
-import { sessionRecord, SHORTEST_RECORDED_SEC, type SessionStart } from '@/lib/practice/record';
+import {
+  sessionRecord,
+  sessionStart,
+  SHORTEST_RECORDED_SEC,
+  type SessionStart,
+} from '@/lib/practice/record';
 import { deviceClock } from '@/lib/services/clock';
 import type { Pattern, Session } from '@/types/records';
 
@@ -62,10 +66,7 @@ export function openSession() {
 
   /** The wall clock is read once, at the first breath. */
   function startOfPractice(practisedMs: number) {
-    if (!started) {
-      const startedAtMs = Math.round(Date.now() - practisedMs);
-      started = { id: randomUUID(), pattern, startedAtMs, day: dayOf(startedAtMs) };
-    }
+    started ??= sessionStart(randomUUID(), pattern, Math.round(Date.now() - practisedMs));
     return started;
   }
 
@@ -81,7 +82,7 @@ export function openSession() {
       elapsedMs - lastCheckpoint.elapsedMs >= CHECKPOINT_EVERY_MS;
     if (isDue && elapsedMs >= SHORTEST_RECORDED_SEC * 1000) {
       lastCheckpoint = { step: moment.step, elapsedMs };
-      void checkpoints.accept([sessionRecord(start, elapsedMs)]);
+      void checkpoints.put([sessionRecord(start, elapsedMs)]);
     }
   }
 

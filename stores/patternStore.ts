@@ -2,13 +2,14 @@ import { randomUUID } from 'expo-crypto';
 
 import { CLASSIC } from '@/lib/breathing/patterns';
 import { startablePattern } from '@/lib/practice/unlock';
-import { patternSchema } from '@/lib/storage/schemas';
+import { TABLES } from '@/lib/storage/tables';
 import type { Pattern } from '@/types/records';
 
-import { createCollection } from './collection';
-import { settings, usePro } from './settingsStore';
+import { createCollection, hookFor } from './collection';
+import { settings, usePro, useSetting } from './settingsStore';
 
-export const patterns = createCollection('patterns', patternSchema);
+export const patterns = createCollection(TABLES.patterns);
+export const usePatterns = hookFor(patterns);
 
 export function defaultPattern(): Pattern {
   const { defaultPatternId, proUnlocked } = settings.get();
@@ -17,8 +18,8 @@ export function defaultPattern(): Pattern {
 
 export function useDefaultPattern(): Pattern {
   return startablePattern(
-    patterns.use((state) => state.records),
-    settings.useValue((each) => each.defaultPatternId),
+    usePatterns((state) => state.records),
+    useSetting('defaultPatternId'),
     usePro(),
   );
 }

@@ -1,35 +1,44 @@
 import { create } from 'zustand';
 
 import { progressOn, type Progress } from '@/lib/practice/progress';
-import { NO_STREAK, secondsByDay } from '@/lib/practice/streak';
+import { NO_STREAK, secondsByDay, type SecondsByDay } from '@/lib/practice/streak';
 import { memoizeLast } from '@/utils/memoizeLast';
 import type { Snapshot } from '@/widgets/snapshot';
 
 import { useDevice } from './deviceStore';
-import { sessions } from './sessionStore';
+import { sessions, useSessions } from './sessionStore';
 import { goal, useGoalMinutes } from './settingsStore';
 
-/** The widget's snapshot as found at launch. Home shows it until the history has loaded. */
+/** The widget's snapshot as found at launch. It stands in until the whole history has been read. */
 export const useLaunchSnapshot = create<{ snapshot: Snapshot | null }>(() => ({ snapshot: null }));
 
 const daysOf = memoizeLast(secondsByDay);
 const progressOf = memoizeLast(progressOn);
 
-export const practiceDays = () => daysOf(sessions.all());
-export const usePracticeDays = () => daysOf(sessions.use((state) => state.records));
+/** Null until every session has been read: no figure comes from part of the history. */
+export function practiceDays(): SecondsByDay | null {
+  return sessions.isWhole() ? daysOf(sessions.all()) : null;
+}
+
+export const usePracticeDays = () => useSessions(practiceDays);
 export const useToday = () => useDevice((state) => state.today);
 
-export const currentProgress = () =>
-  progressOf(useDevice.getState().today, practiceDays(), goal.get().dailyMinutes, NO_STREAK);
+export function currentProgress(): Progress | null {
+  const days = practiceDays();
+  return days && progressOf(useDevice.getState().today, days, goal.get().dailyMinutes, NO_STREAK);
+}
 
-export function useProgress(): Progress & { hasSessions: boolean } {
+/** Today's progress: from the history, or failing that from the last good snapshot. */
+export function useProgress(): (Progress & { hasSessions: boolean }) | null {
   const today = useToday();
   const goalMinutes = useGoalMinutes();
-  const { records, isWhole } = sessions.use();
+  const days = usePracticeDays();
   const { snapshot } = useLaunchSnapshot();
-  const { days, streak, hasSessions } =
-    snapshot && !isWhole
-      ? snapshot
-      : { days: daysOf(records), streak: NO_STREAK, hasSessions: records.length > 0 };
-  return { ...progressOf(today, days, goalMinutes, streak), hasSessions };
+  if (days) {
+    const hasSessions = sessions.all().length > 0;
+    return { ...progressOf(today, days, goalMinutes, NO_STREAK), hasSessions };
+  }
+  if (snapshot?.goalMinutes !== goalMinutes) return null;
+  const { streak, hasSessions } = snapshot;
+  return { ...progressOf(today, snapshot.days, goalMinutes, streak), hasSessions };
 }

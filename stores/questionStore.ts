@@ -4,6 +4,7 @@ export interface Question {
   title: string;
   text: string;
   confirmLabel: string;
+  confirmTestID?: string;
   cancelLabel?: string;
   /** Confirming destroys nothing, so its button is not red. */
   isHarmless?: boolean;

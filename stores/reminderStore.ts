@@ -1,19 +1,22 @@
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
+import { isLocked } from '@/lib/practice/unlock';
 import { isPermitted, type ReminderAccess } from '@/lib/reminders/access';
 import { activityOf } from '@/lib/reminders/activity';
 import type { ReminderChoices } from '@/lib/reminders/form';
 import { isWanted, refusalOf } from '@/lib/reminders/rules';
 import { reminderScheduler } from '@/lib/services/reminders';
-import { reminderSchema } from '@/lib/storage/schemas';
+import { TABLES } from '@/lib/storage/tables';
+import { NEVER_EDITED } from '@/types/fields';
 import type { Reminder } from '@/types/records';
 import { bestEffort } from '@/utils/failures';
 
-import { createCollection } from './collection';
-import { usePro } from './settingsStore';
+import { createCollection, hookFor } from './collection';
+import { settings, usePro } from './settingsStore';
 
-export const reminders = createCollection('reminders', reminderSchema);
+export const reminders = createCollection(TABLES.reminders);
+export const useReminders = hookFor(reminders);
 
 /** Null until the system has been asked. */
 export const useReminderAccess = create<{ access: ReminderAccess | null }>(() => ({
@@ -22,13 +25,14 @@ export const useReminderAccess = create<{ access: ReminderAccess | null }>(() =>
 
 export async function checkAccess(): Promise<ReminderAccess> {
   const access = await reminderScheduler.access();
-  useReminderAccess.setState({ access });
+  const isNews = JSON.stringify(access) !== JSON.stringify(useReminderAccess.getState().access);
+  if (isNews) useReminderAccess.setState({ access });
   return access;
 }
 
 /** By id, why each reminder that is switched on cannot ring. */
 export function useObstacles(): Map<string, string> {
-  const all = reminders.use((state) => state.records);
+  const all = useReminders((state) => state.records);
   const { access } = useReminderAccess();
   const proUnlocked = usePro();
   if (!access) return new Map();
@@ -57,10 +61,26 @@ export async function switchReminder(reminder: Reminder, wanted: boolean): Promi
 export function saveReminder(choices: ReminderChoices, existing?: Reminder) {
   const base = existing ?? {
     id: randomUUID(),
-    updatedAt: new Date().toISOString(),
+    updatedAt: NEVER_EDITED,
     enabled: true,
     awaitingPermission: false,
     osNotificationId: null,
   };
   return switchReminder({ ...base, ...choices }, isWanted(base));
+}
+
+/** Reminders from a backup have never asked this phone for anything. */
+export async function requestAccessForWanted() {
+  const { proUnlocked } = settings.get();
+  const kinds = new Set(
+    reminders
+      .all()
+      .filter(isWanted)
+      .map(({ kind }) => kind),
+  );
+  for (const kind of kinds) {
+    if (isLocked({ reminder: kind }, proUnlocked)) continue;
+    await bestEffort(() => reminderScheduler.requestPermissions(kind));
+  }
+  await bestEffort(checkAccess);
 }

@@ -1,35 +1,28 @@
-import { CLASSIC, NEVER_EDITED } from '@/lib/breathing/patterns';
-import { goalSchema, settingsSchema } from '@/lib/storage/schemas';
+import { TABLES } from '@/lib/storage/tables';
+import { PREFERENCES, type Settings } from '@/types/settings';
 
-import { createSingleton } from './collection';
+import { createSingleton, hookFor } from './collection';
 
-export const DEFAULT_VOLUME = 0.5;
+export const settings = createSingleton(TABLES.settings);
+const useSettings = hookFor(settings);
 
-export const settings = createSingleton('settings', settingsSchema, {
-  id: 'settings',
-  updatedAt: NEVER_EDITED,
-  disclaimerAcceptedAt: null,
-  hapticsOn: true,
-  musicVolume: DEFAULT_VOLUME,
-  phaseTonesOn: false,
-  settleInOn: false,
-  healthSyncOn: false,
-  healthSyncSince: null,
-  cloudSyncOn: false,
-  gameOn: false,
-  proUnlocked: false,
-  defaultPatternId: CLASSIC.id,
-});
+export const useSetting = <Name extends keyof Settings>(name: Name) =>
+  useSettings(() => settings.get()[name]);
 
-/** Apart from the settings, because it syncs and they do not. */
-export const goal = createSingleton('goal', goalSchema, {
-  id: 'goal',
-  updatedAt: NEVER_EDITED,
-  dailyMinutes: 5,
-});
+export const usePro = () => useSetting('proUnlocked');
 
-export const usePro = () => settings.useValue((each) => each.proUnlocked);
-export const useGoalMinutes = () => goal.useValue((each) => each.dailyMinutes);
+/** Only a preference counts as an edit, so that a fresh install is never newer than a backup. */
+export function changeSettings(changes: Partial<Settings>) {
+  const changed = { ...settings.get(), ...changes };
+  const isEdit = Object.keys(changes).some((name) => name in PREFERENCES);
+  return isEdit ? settings.save(changed) : settings.put([changed]);
+}
 
 export const acceptSafetyNotice = () =>
-  settings.change({ disclaimerAcceptedAt: new Date().toISOString() });
+  changeSettings({ disclaimerAcceptedAt: new Date().toISOString() });
+
+export const goal = createSingleton(TABLES.goal);
+const useGoal = hookFor(goal);
+
+export const useGoalMinutes = () => useGoal(() => goal.get().dailyMinutes);
+export const changeGoal = (dailyMinutes: number) => goal.save({ ...goal.get(), dailyMinutes });

@@ -1,13 +1,20 @@
-import { listKeys } from '@/lib/storage/disk';
-import { ASIDE_PREFIX } from '@/lib/storage/format';
+import { ASIDE_PREFIX, ERASING_KEY } from '@/lib/storage/format';
+import { listKeys } from '@/lib/storage/keys';
 import { claimStorage } from '@/lib/storage/soleWriter';
 import { isExpired } from '@/lib/sync/merge';
 import { wait } from '@/utils/async';
 import { reportAndUse } from '@/utils/failures';
 import { readSnapshot } from '@/widgets/snapshot';
 
-import { ESSENTIAL, EVERY, HISTORY, SMALL, SYNCED } from './collections';
+import { deleteAllData, readRemaining } from './allData';
+import {
+  ALL_COLLECTIONS,
+  NEEDED_TO_OPEN,
+  READ_BEFORE_FIRST_SCREEN,
+  SYNCED_COLLECTIONS,
+} from './collections';
 import { useDevice, watchDevice } from './deviceStore';
+import { dropOldDrafts } from './journalStore';
 import { connectLinks } from './linkStore';
 import { connectBadges } from './listeners/badges';
 import { connectCloudSync } from './listeners/cloudSync';
@@ -20,7 +27,7 @@ import { connectWidget } from './listeners/widget';
 import { useLaunchSnapshot } from './progressStore';
 import { checkpoints, recoverSessions, sessions } from './sessionStore';
 import { goal } from './settingsStore';
-import { disk, useStorage, type StorageStatus } from './storageStore';
+import { disk, isBarred, setStatus, useStorage } from './storageStore';
 import { restoreQuietly } from './unlockStore';
 
 /** The first screen has the thread to itself for this long, before the history is parsed. */
@@ -28,61 +35,66 @@ const FIRST_SCREEN_MS = 100;
 
 let hasStarted = false;
 
-const isBarred = () => ['newerFormat', 'takenOver'].includes(useStorage.getState().status);
-
-function setStatus(status: StorageStatus) {
-  if (!isBarred()) useStorage.setState({ status });
-}
-
-/** Reads what has not been read: the history at launch, or pages whose read failed. */
-export async function readRemaining() {
-  const unread = EVERY.filter((collection) => !collection.isWhole());
-  await Promise.all(unread.map((collection) => collection.read()));
-  useStorage.setState({ readFailed: EVERY.some((collection) => !collection.isWhole()) });
-}
-
 /** Reads enough for the first screen. With a snapshot to show, that leaves out the history. */
-async function readFirst(): Promise<boolean> {
+async function readFirst() {
   const [keys, snapshot] = await Promise.all([
     listKeys().catch(reportAndUse(null)),
     readSnapshot(),
   ]);
-  if (!keys) return false;
+  if (!keys) return setStatus('unreadable');
+  if (keys.includes(ERASING_KEY)) return deleteAllData();
+
   useStorage.setState({ hasSetAside: keys.some((key) => key.startsWith(ASIDE_PREFIX)) });
-  for (const collection of EVERY) collection.open(keys);
-  await Promise.all(SMALL.map((collection) => collection.read()));
-  if (!ESSENTIAL.every((collection) => collection.isWhole())) return false;
+  for (const collection of ALL_COLLECTIONS) collection.open(keys);
+  await Promise.all(READ_BEFORE_FIRST_SCREEN.map((collection) => collection.read()));
+  if (!NEEDED_TO_OPEN.every((collection) => collection.isWhole())) return setStatus('unreadable');
 
   if (snapshot?.goalMinutes === goal.get().dailyMinutes) useLaunchSnapshot.setState({ snapshot });
   else await sessions.read();
-  return true;
+  setStatus('ready');
 }
 
-/** Loads the data and connects the listeners. It may be called again after 'unreadable'. */
-export async function openData() {
-  setStatus('loading');
-  if (!(await readFirst())) return setStatus('unreadable');
-  const leftOpen = checkpoints.all();
-  setStatus('ready');
-  connectUsedTaps();
+function dropExpiredTombstones() {
+  for (const collection of SYNCED_COLLECTIONS) {
+    const expired = collection.tombstones().filter((each) => isExpired(each, Date.now()));
+    void collection.drop(expired.map(({ id }) => id));
+  }
+}
 
-  if (!HISTORY.every((collection) => collection.isWhole())) await wait(FIRST_SCREEN_MS);
+/** Each listener is connected as soon as what it needs has been read. */
+async function readRestAndConnect() {
+  const leftOpen = checkpoints.all();
+  connectUsedTaps();
+  await wait(FIRST_SCREEN_MS);
+  connectReminders();
+  connectWidget();
+
   await sessions.read();
   if (isBarred()) return;
-  connectWidget();
-  connectReminders();
+  recoverSessions(leftOpen);
+  connectHealth();
+
   await readRemaining();
   if (isBarred()) return;
-  await recoverSessions(leftOpen);
-  for (const { use, purge } of SYNCED) {
-    const expired = use.getState().tombstones.filter((each) => isExpired(each, Date.now()));
-    void purge(expired.map(({ id }) => id));
-  }
-
-  connectHealth();
+  void dropOldDrafts();
+  dropExpiredTombstones();
   connectBadges();
   connectCloudSync();
   await restoreQuietly();
+}
+
+/** It may be called again after 'unreadable'. */
+export async function openData() {
+  setStatus('loading');
+  await readFirst();
+}
+
+/** A return to the app is a good time to try again: space may be free, or the phone unlocked. */
+function retryStorage({ inFront }: { inFront: boolean }) {
+  const { saveFailed, readFailed, status } = useStorage.getState();
+  if (saveFailed) disk.retry();
+  if (inFront && readFailed) void readRemaining();
+  if (inFront && status === 'unreadable') void openData();
 }
 
 /** The one place where the stores meet the things that listen to them. */
@@ -97,12 +109,12 @@ export async function startApp() {
   connectLinks();
   connectSessionCues();
   connectSessionSound();
-  // A return to the app is a good time to try again: space may be free, or the phone unlocked.
-  useDevice.subscribe(({ inFront }) => {
-    const { saveFailed, readFailed, status } = useStorage.getState();
-    if (saveFailed) void disk.retry();
-    if (inFront && readFailed) void readRemaining();
-    if (inFront && status === 'unreadable') void openData();
+  useDevice.subscribe(retryStorage);
+
+  const stopWaiting = useStorage.subscribe(({ status }) => {
+    if (status !== 'ready') return;
+    stopWaiting();
+    void readRestAndConnect();
   });
   await openData();
 }

@@ -1,12 +1,13 @@
 import { create } from 'zustand';
 
-import { createDisk } from '@/lib/storage/disk';
+import { Disk } from '@/lib/storage/disk';
 
-export type StorageStatus = 'loading' | 'ready' | 'unreadable' | 'newerFormat' | 'takenOver';
+export type StorageStatus =
+  'loading' | 'ready' | 'unreadable' | 'erasing' | 'eraseFailed' | 'newerFormat' | 'takenOver';
 
 export const useStorage = create(() => ({
   status: 'loading' as StorageStatus,
-  /** A write failed. Its value is still in memory, and queued. */
+  /** A write failed or is overdue. Its value is still in memory, and queued. */
   saveFailed: false,
   /** Some pages could not be read. They stay as they are, and the rest has loaded. */
   readFailed: false,
@@ -15,10 +16,20 @@ export const useStorage = create(() => ({
   hasSetAside: false,
 }));
 
-export const disk = createDisk({
-  onBacklog: (saveFailed) => useStorage.setState({ saveFailed }),
+export const disk = new Disk({
+  onBacklog(saveFailed) {
+    if (saveFailed !== useStorage.getState().saveFailed) useStorage.setState({ saveFailed });
+  },
   onSetAside: () => useStorage.setState({ damageFound: true, hasSetAside: true }),
   onNewerFormat: () => useStorage.setState({ status: 'newerFormat' }),
 });
 
+/** Whether this run must leave the data alone from now on. */
+export const isBarred = () => ['newerFormat', 'takenOver'].includes(useStorage.getState().status);
+
+export function setStatus(status: StorageStatus) {
+  if (!isBarred()) useStorage.setState({ status });
+}
+
+export const retrySaving = () => disk.retry();
 export const dismissDamage = () => useStorage.setState({ damageFound: false });

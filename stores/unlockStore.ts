@@ -5,7 +5,7 @@ import type { BillingResult } from '@/lib/services/billing/types';
 import { reportAndUse } from '@/utils/failures';
 
 import { useDevice } from './deviceStore';
-import { settings } from './settingsStore';
+import { changeSettings, settings } from './settingsStore';
 
 const BILLING_TIMEOUT_MS = 15_000;
 
@@ -17,7 +17,7 @@ export const useUnlock = create<{ attempt: UnlockAttempt | null }>(() => ({ atte
 
 /** Only a success changes the cached status, so Pro goes on working offline. */
 function cacheUnlock() {
-  if (!settings.get().proUnlocked) void settings.change({ proUnlocked: true });
+  if (!settings.get().proUnlocked) void changeSettings({ proUnlocked: true });
 }
 
 async function ask(action: 'purchase' | 'restore'): Promise<BillingResult> {

@@ -9,3 +9,14 @@ export function createQueue() {
     return result;
   };
 }
+
+export class TimeoutError extends Error {}
+
+/** Rejects with a TimeoutError if `work` has not settled in time. The work itself goes on. */
+export function withinMs<T>(ms: number, work: Promise<T>): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const giveUp = () => reject(new TimeoutError(`A call did not answer within ${ms} ms.`));
+    const timer = setTimeout(giveUp, ms);
+    work.finally(() => clearTimeout(timer)).then(resolve, reject);
+  });
+}

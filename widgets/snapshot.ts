@@ -5,24 +5,26 @@ import { daysFrom, shiftDay } from '@/lib/practice/days';
 import { streakOn, type SecondsByDay } from '@/lib/practice/streak';
 import { createCache } from '@/lib/storage/cache';
 import { SNAPSHOT_KEY } from '@/lib/storage/format';
-import { day, numberIn, tally, type Schema } from '@/lib/storage/schemas';
+import { day, numberIn, wholeNumber } from '@/types/fields';
 import { LIMITS } from '@/types/limits';
-import type { Day, Pattern, Streak } from '@/types/records';
+import { streakSchema, type Day, type Pattern } from '@/types/records';
 import { reportAndUse } from '@/utils/failures';
 
 /** Two dates on Earth differ by at most two days, so travel moves "today" no further. */
 const TRAVEL_DAYS = 2;
 const DAYS_BEFORE = 6 + TRAVEL_DAYS;
 
-/** All that the widget knows. Its size does not grow with the history. */
-export interface Snapshot {
+const snapshotSchema = v.object({
   /** The streak on the eve of `days`; streakOn carries it forward through them. */
-  streak: Streak;
-  days: SecondsByDay;
-  goalMinutes: number;
-  hasSessions: boolean;
-  pattern: { name: string; length: string };
-}
+  streak: streakSchema,
+  days: v.record(day, wholeNumber),
+  goalMinutes: numberIn(LIMITS.dailyMinutes),
+  hasSessions: v.boolean(),
+  pattern: v.object({ name: v.string(), length: v.string() }),
+});
+
+/** All that the widget knows. Its size does not grow with the history. */
+export type Snapshot = v.InferOutput<typeof snapshotSchema>;
 
 export function snapshotOf(
   today: Day,
@@ -40,14 +42,6 @@ export function snapshotOf(
     pattern: { name: pattern.name, length: patternLengthText(pattern) },
   };
 }
-
-const snapshotSchema: Schema<Snapshot> = v.object({
-  streak: v.object({ current: tally, longest: tally, lastDay: v.nullable(day) }),
-  days: v.record(day, tally),
-  goalMinutes: numberIn(LIMITS.dailyMinutes),
-  hasSessions: v.boolean(),
-  pattern: v.object({ name: v.string(), length: v.string() }),
-});
 
 const cache = createCache(SNAPSHOT_KEY, snapshotSchema);
 

@@ -6,15 +6,30 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { BADGES, monthlyChallenge } from '@/lib/practice/achievements';
 import { dayOf, dayText } from '@/lib/practice/days';
-import { badges } from '@/stores/badgeStore';
+import { useBadges } from '@/stores/badgeStore';
 import { usePracticeDays, useToday } from '@/stores/progressStore';
-import { settings } from '@/stores/settingsStore';
+import { useSetting } from '@/stores/settingsStore';
 import { BADGE_CODES } from '@/types/records';
 
+function MonthlyChallenge() {
+  const today = useToday();
+  const days = usePracticeDays();
+  if (!days) return null;
+  const { month, done, needs } = monthlyChallenge(today, days);
+  return (
+    <RowGroup title="Monthly challenge">
+      <Row
+        icon={done >= needs ? 'award' : 'calendar'}
+        title={`Practise on ${needs} days in ${month}`}
+        detail={done >= needs ? `Complete, with ${done} days` : `${done} of ${needs} days`}
+      />
+    </RowGroup>
+  );
+}
+
 export function AchievementsScreen() {
-  const earned = badges.use((state) => state.records);
-  const { month, done, needs } = monthlyChallenge(useToday(), usePracticeDays());
-  if (!settings.useValue((each) => each.gameOn)) return <ToHome />;
+  const earned = useBadges((state) => state.records);
+  if (!useSetting('gameOn')) return <ToHome />;
 
   return (
     <Screen title="Achievements">
@@ -31,13 +46,7 @@ export function AchievementsScreen() {
           );
         })}
       </RowGroup>
-      <RowGroup title="Monthly challenge">
-        <Row
-          icon={done >= needs ? 'award' : 'calendar'}
-          title={`Practise on ${needs} days in ${month}`}
-          detail={done >= needs ? `Complete, with ${done} days` : `${done} of ${needs} days`}
-        />
-      </RowGroup>
+      <MonthlyChallenge />
       <RowGroup>
         <Row icon="users" title="Leaderboard" onPress={() => router.navigate('/leaderboard')} />
       </RowGroup>

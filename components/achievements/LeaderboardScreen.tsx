@@ -7,15 +7,15 @@ import { Message } from '@/components/ui/Message';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { Standing } from '@/lib/services/game/types';
-import { badges, gameNetwork } from '@/stores/badgeStore';
+import { gameNetwork, useBadges } from '@/stores/badgeStore';
 import { useDevice } from '@/stores/deviceStore';
-import { settings } from '@/stores/settingsStore';
+import { useSetting } from '@/stores/settingsStore';
 import { reportAndUse } from '@/utils/failures';
 import { counted } from '@/utils/words';
 
 function Standings() {
   const online = useDevice((state) => state.online);
-  const earned = badges.use((state) => state.records);
+  const earned = useBadges((state) => state.records);
   const [standings, setStandings] = useState<Standing[] | 'loading' | 'unreachable'>('loading');
   useEffect(() => {
     if (online) gameNetwork.leaderboard().catch(reportAndUse('unreachable')).then(setStandings);
@@ -45,7 +45,7 @@ function Standings() {
 }
 
 export function LeaderboardScreen() {
-  if (!settings.useValue((each) => each.gameOn)) return <ToHome />;
+  if (!useSetting('gameOn')) return <ToHome />;
   return (
     <Screen title="Leaderboard">
       <Standings />

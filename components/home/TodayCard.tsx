@@ -4,6 +4,7 @@ import { twMerge } from 'tailwind-merge';
 import { Ring } from '@/components/progress/Ring';
 import { WeekDots } from '@/components/progress/WeekDots';
 import { Card } from '@/components/ui/Card';
+import { Message } from '@/components/ui/Message';
 import { Text } from '@/components/ui/Text';
 import { weekdayName, weekdayOf } from '@/lib/practice/days';
 import { MARK_WORDS, weekDotsOf, wordsFor } from '@/lib/practice/words';
@@ -15,8 +16,10 @@ const SHORT_SCREEN = 720;
 
 export function TodayCard() {
   const progress = useProgress();
-  const { minutes, goalMinutes, ring, streak, week, hasSessions } = progress;
   const { height } = useWindowDimensions();
+  if (!progress) return <Message icon="database" title="Totals wait for your whole history" />;
+
+  const { minutes, goalMinutes, ring, streak, week, hasSessions } = progress;
   const isShort = height < SHORT_SCREEN;
   const size = isShort ? 124 : Math.round(Math.min(220, height * 0.45 - 190));
   const days = week.map((each) => ({ ...each, weekday: weekdayOf(each.day) }));

@@ -10,21 +10,24 @@ import { Card } from '@/components/ui/Card';
 import { ONE_TO_FIVE } from '@/components/ui/Chips';
 import { Choice } from '@/components/ui/Choice';
 import { Figure } from '@/components/ui/Figure';
+import { Loading } from '@/components/ui/Loading';
 import { Message } from '@/components/ui/Message';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { isLongEnough, SHORTEST_RECORDED_SEC } from '@/lib/practice/record';
 import { streakOn } from '@/lib/practice/streak';
-import { journal } from '@/stores/journalStore';
+import { useCurrentDrafts, useJournal } from '@/stores/journalStore';
 import { useLiveSession } from '@/stores/liveSessionStore';
 import { usePracticeDays, useProgress } from '@/stores/progressStore';
-import { sessions } from '@/stores/sessionStore';
+import { rateSession, sessions, useSessions } from '@/stores/sessionStore';
 import type { Session } from '@/types/records';
 import { clockText, streakText } from '@/utils/words';
 
 function StreakChange({ session }: { session: Session }) {
-  const { today, minutes, goalMinutes, streak } = useProgress();
+  const progress = useProgress();
   const days = usePracticeDays();
+  if (!days || !progress) return <Loading />;
+  const { today, minutes, goalMinutes, streak } = progress;
   const without = { ...days, [session.day]: (days[session.day] ?? 0) - session.durationSec };
   const before = streakOn(today, without, goalMinutes).current;
   const change = streak.current > before ? `Up from ${before}` : 'No change';
@@ -39,16 +42,17 @@ function StreakChange({ session }: { session: Session }) {
 
 function Reflection({ session }: { session: Session }) {
   const { id } = session;
-  const rating = sessions.use(() => sessions.find(id)?.calmRating ?? null);
-  const note = journal.use(({ records }) => records.find((entry) => entry.sessionId === id));
-  const params = note ? { id: note.id } : { sessionId: id };
+  const rating = useSessions(() => sessions.find(id)?.calmRating ?? null);
+  const note = useJournal(({ records }) => records.find((entry) => entry.sessionId === id));
+  const hasDraft = useCurrentDrafts().some((draft) => draft.sessionId === id);
+  const params = { sessionId: id };
   return (
     <>
       <RowGroup>
         <StreakChange session={session} />
         <Row
           icon="edit-3"
-          title={note ? 'Edit journal note' : 'Add journal note'}
+          title={note || hasDraft ? 'Edit journal note' : 'Add journal note'}
           onPress={() => router.navigate({ pathname: '/entry', params })}
         />
       </RowGroup>
@@ -57,7 +61,7 @@ function Reflection({ session }: { session: Session }) {
         hint="Optional. 5 is very calm."
         options={ONE_TO_FIVE}
         value={rating}
-        onChange={(calmRating) => sessions.edit(id, { calmRating })}
+        onChange={(calmRating) => rateSession(id, calmRating)}
       />
     </>
   );
@@ -85,7 +89,7 @@ export function SummaryScreen() {
       }
     >
       {recorded ? (
-        <Message icon="check" title={session.completed ? 'Session complete' : 'Session recorded'} />
+        <Message icon="check" title={session.completed ? 'Session complete' : 'Session ended'} />
       ) : (
         <Message
           icon="clock"

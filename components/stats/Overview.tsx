@@ -6,12 +6,13 @@ import { Card } from '@/components/ui/Card';
 import { type Option } from '@/components/ui/Chips';
 import { Choice } from '@/components/ui/Choice';
 import { Figure } from '@/components/ui/Figure';
+import { Message } from '@/components/ui/Message';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { periodOf, type PeriodKind } from '@/lib/practice/periods';
 import { wholeMinutes } from '@/lib/practice/streak';
 import { usePracticeDays, useProgress } from '@/stores/progressStore';
-import { sessions } from '@/stores/sessionStore';
+import { useSessions } from '@/stores/sessionStore';
 
 import { Calendar } from './Calendar';
 import { MinutesChart } from './MinutesChart';
@@ -35,6 +36,7 @@ const Pager = ({ title, of, back, onChange }: PagerProps) => (
       variant="quiet"
       icon="chevron-left"
       label={`Previous ${of}`}
+      repeats
       onPress={() => onChange(back + 1)}
     />
     <Text variant="strong" className="flex-1 text-center">
@@ -46,17 +48,22 @@ const Pager = ({ title, of, back, onChange }: PagerProps) => (
       icon="chevron-right"
       label={`Next ${of}`}
       disabled={back === 0}
+      repeats
       onPress={() => onChange(back - 1)}
     />
   </View>
 );
 
 export function Overview() {
-  const { today, goalMinutes, streak } = useProgress();
+  const progress = useProgress();
   const seconds = usePracticeDays();
-  const count = sessions.use((state) => state.records.length);
+  const count = useSessions((state) => state.records.length);
   const [chart, setChart] = useState({ kind: 'week' as PeriodKind, back: 0 });
   const [monthsBack, setMonthsBack] = useState(0);
+  if (!seconds || !progress)
+    return <Message icon="database" title="Totals wait for your whole history" />;
+
+  const { today, goalMinutes, streak } = progress;
   const period = periodOf(chart.kind, today, chart.back);
   const month = periodOf('month', today, monthsBack);
   const totalSec = Object.values(seconds).reduce((sum, each) => sum + each, 0);

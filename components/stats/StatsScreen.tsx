@@ -10,7 +10,7 @@ import { Row } from '@/components/ui/Row';
 import { countsText } from '@/lib/breathing/patterns';
 import { dayText } from '@/lib/practice/days';
 import { askUser } from '@/stores/questionStore';
-import { sessions } from '@/stores/sessionStore';
+import { deleteSession, useSessions } from '@/stores/sessionStore';
 import type { Session } from '@/types/records';
 import { newestFirst } from '@/utils/order';
 import { clockText, counted, localTimeText } from '@/utils/words';
@@ -28,7 +28,8 @@ const detailText = ({ durationSec, cycles, patternSnapshot, calmRating }: Sessio
   ].join(' · ');
 
 export function StatsScreen() {
-  const { records, loaded } = sessions.use();
+  const records = useSessions((state) => state.records);
+  const loaded = useSessions((state) => state.status !== 'loading');
   const history = useMemo(() => newestFirst(records, 'startedAt'), [records]);
 
   async function confirmDelete(session: Session) {
@@ -37,7 +38,7 @@ export function StatsScreen() {
       text: `${whenText(session)}. Your streak may change. Its health sample goes with it; its journal note stays.`,
       confirmLabel: 'Delete',
     });
-    if (isConfirmed) void sessions.remove(session.id);
+    if (isConfirmed) void deleteSession(session);
   }
 
   return (

@@ -10,7 +10,6 @@ import { startOf } from '@/lib/practice/days';
 import { showNotice } from '@/stores/noticeStore';
 import { useDefaultPattern } from '@/stores/patternStore';
 import { usePracticeDays, useToday } from '@/stores/progressStore';
-import { sessions } from '@/stores/sessionStore';
 import { useGoalMinutes } from '@/stores/settingsStore';
 import { reportAndUse } from '@/utils/failures';
 import { APP_NAME, type WidgetSize } from '@/utils/identity';
@@ -45,13 +44,15 @@ async function pin(size: WidgetSize) {
 
 export function WidgetScreen() {
   const today = useToday();
-  const loaded = sessions.use((state) => state.loaded);
-  const snapshot = snapshotOf(today, usePracticeDays(), useGoalMinutes(), useDefaultPattern());
+  const days = usePracticeDays();
+  const goalMinutes = useGoalMinutes();
+  const pattern = useDefaultPattern();
+  const snapshot = days && snapshotOf(today, days, goalMinutes, pattern);
   const isBrowser = Platform.OS === 'web';
 
   return (
     <Screen title="Widget">
-      {loaded ? <WidgetPreview view={widgetViewAt(snapshot, startOf(today))} /> : <Loading />}
+      {snapshot ? <WidgetPreview view={widgetViewAt(snapshot, startOf(today))} /> : <Loading />}
       {isBrowser && <Banner text="This is a preview. The widget itself needs the phone app." />}
       {pinWidget && (
         <>

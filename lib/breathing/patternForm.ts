@@ -1,6 +1,6 @@
 import { LIMITS } from '@/types/limits';
 import type { Pattern } from '@/types/records';
-import { readForm, readLine, readNumber } from '@/utils/typed';
+import { readForm, readLine, readNumber } from '@/utils/input';
 import { counted, lengthText } from '@/utils/words';
 
 import { cycleMsOf, timelineOf } from './timeline';

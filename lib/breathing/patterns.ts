@@ -1,4 +1,6 @@
+import { NEVER_EDITED } from '@/types/fields';
 import { PHASES, type Pattern, type Phase, type Rhythm, type TrackId } from '@/types/records';
+import { CLASSIC_ID } from '@/types/settings';
 import { counted, lengthText } from '@/utils/words';
 
 import { timelineOf } from './timeline';
@@ -17,11 +19,8 @@ export const TRACK_NAMES: Record<TrackId, string> = {
 };
 export const FREE_TRACK: TrackId = 'still-water';
 
-/** Older than any edit, so that a built-in value never wins a merge. */
-export const NEVER_EDITED = new Date(0).toISOString();
-
 export const CLASSIC: Pattern = {
-  id: 'classic',
+  id: CLASSIC_ID,
   name: 'Classic',
   isBuiltIn: true,
   inhale: 4,

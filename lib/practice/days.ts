@@ -6,6 +6,8 @@ import { DAY_MS } from '@/utils/units';
 
 export const dayOf = (at: Date | number): Day => format(at, 'yyyy-MM-dd');
 
+export const utcOffsetMinAt = (ms: number) => Math.round(0 - new Date(ms).getTimezoneOffset());
+
 /** The day's first instant in the current zone. */
 export const startOf = (day: Day): Date => parseISO(day);
 

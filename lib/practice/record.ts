@@ -1,6 +1,8 @@
 import { timelineOf } from '@/lib/breathing/timeline';
 import type { Day, Pattern, Session } from '@/types/records';
 
+import { dayOf, utcOffsetMinAt } from './days';
+
 export const SHORTEST_RECORDED_SEC = 30;
 
 export interface SessionStart {
@@ -8,7 +10,17 @@ export interface SessionStart {
   pattern: Pattern;
   startedAtMs: number;
   day: Day;
+  utcOffsetMin: number;
 }
+
+/** A session that starts at this instant, in the zone that the device is in. */
+export const sessionStart = (id: string, pattern: Pattern, startedAtMs: number): SessionStart => ({
+  id,
+  pattern,
+  startedAtMs,
+  day: dayOf(startedAtMs),
+  utcOffsetMin: utcOffsetMinAt(startedAtMs),
+});
 
 /** The record of a session after `practisedMs`. Paused time is no part of it. */
 export function sessionRecord(start: SessionStart, practisedMs: number): Session {
@@ -23,6 +35,7 @@ export function sessionRecord(start: SessionStart, practisedMs: number): Session
     day: start.day,
     startedAt: new Date(start.startedAtMs).toISOString(),
     endedAt,
+    utcOffsetMin: start.utcOffsetMin,
     durationSec,
     cycles: Math.floor(practisedMs / cycleMs),
     completed: practisedMs >= totalMs,

@@ -1,17 +1,17 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Schema } from '@/types/fields';
+import { withinMs } from '@/utils/async';
 
-import { putKey } from './disk';
 import { decode, encode } from './format';
-import type { Schema } from './schemas';
+import { putKey, readKey, WRITE_PATIENCE_MS } from './keys';
 
 /**
- * One key of data that the app can work out again, for tasks that run without the stores.
+ * One key of data that the app can do without, for tasks that run without the stores.
  * Damaged records are left out. A newer release's value is not overwritten.
  */
 export function createCache<T extends object>(key: string, schema: Schema<T>) {
   async function open() {
-    const text = await AsyncStorage.getItem(key);
-    return { text, ...decode(text ?? encode([]), schema) };
+    const text = await readKey(key);
+    return { text, ...decode(text ?? encode([]), { schema }) };
   }
 
   return {
@@ -20,7 +20,8 @@ export function createCache<T extends object>(key: string, schema: Schema<T>) {
     async write(records: readonly T[]) {
       const stored = await open();
       const text = records.length > 0 ? encode(records) : null;
-      if (stored.state !== 'newer' && text !== stored.text) await putKey(key, text);
+      if (stored.state === 'newer' || text === stored.text) return;
+      await withinMs(WRITE_PATIENCE_MS, putKey(key, text));
     },
   };
 }

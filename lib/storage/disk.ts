@@ -1,9 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createQueue, TimeoutError, withinMs } from '@/utils/async';
+import { reportFailure } from '@/utils/failures';
 
-import { createQueue } from '@/utils/async';
-import { reportAndUse, reportFailure } from '@/utils/failures';
-
-import { ASIDE_PREFIX, isOurKey } from './format';
+import { ASIDE_PREFIX } from './format';
+import { eraseKeys, putKey, WRITE_PATIENCE_MS } from './keys';
 
 interface DiskEvents {
   /** Whether any write is waiting for a retry. */
@@ -12,86 +11,120 @@ interface DiskEvents {
   onNewerFormat(): void;
 }
 
-export type Disk = ReturnType<typeof createDisk>;
+/** A key's latest text, until it is stored. */
+interface Unsaved {
+  text: string | null;
+  /** 'overdue' is under way and has not answered in time. Only a retry sends it again. */
+  state: 'new' | 'failed' | 'overdue';
+  /** Who waits for this text, or for an earlier one that it replaced. */
+  waiting: ((isStored: boolean) => void)[];
+}
 
-export const listKeys = async () => (await AsyncStorage.getAllKeys()).filter(isOurKey);
-
-/** Each key's text, or undefined where its read failed: one bad key does not hide the others. */
-export const readKeys = (keys: readonly string[]) =>
-  Promise.all(
-    keys.map((key) =>
-      AsyncStorage.getItem(key).then((text) => text ?? '', reportAndUse(undefined)),
-    ),
-  );
-
-export const putKey = (key: string, text: string | null) =>
-  text === null ? AsyncStorage.removeItem(key) : AsyncStorage.setItem(key, text);
-
-/** Writes one at a time, in order, and keeps each key's latest text until it is stored. */
-export function createDisk(events: DiskEvents) {
-  const unsaved = new Map<string, string | null>();
+/** Writes one key at a time, in order, and keeps each key's latest text until it is stored. */
+export class Disk {
+  private readonly unsaved = new Map<string, Unsaved>();
+  /** For a key whose write was ever overdue, what it should hold, in case that write lands late. */
+  private readonly shouldHold = new Map<string, string | null>();
   /** For a damaged key, the copy that must be stored before the key may be overwritten. */
-  const copyFirst = new Map<string, string>();
-  const inTurn = createQueue();
-  let frozen = false;
+  private readonly copyFirst = new Map<string, string>();
+  private readonly inTurn = createQueue();
+  private isFlushQueued = false;
+  private isErasing = false;
+  private isFrozen = false;
 
-  /** Tries everything unsaved once, and returns the keys that it could not store. */
-  async function flush(): Promise<Set<string>> {
-    const failed = new Set<string>();
-    for (const [key, text] of [...unsaved]) {
-      const awaitsCopy = unsaved.has(copyFirst.get(key) ?? '');
-      if (frozen || awaitsCopy) {
-        failed.add(key);
-        continue;
-      }
-      try {
-        await putKey(key, text);
-        if (unsaved.get(key) === text) unsaved.delete(key);
-      } catch (error) {
-        reportFailure(error);
-        failed.add(key);
-      }
+  constructor(private readonly events: DiskEvents) {}
+
+  /** Resolves to true once it is stored, after however many retries, or to false if it never will be. */
+  write(key: string, text: string | null): Promise<boolean> {
+    if (this.isErasing || this.isFrozen) return Promise.resolve(false);
+    if (this.shouldHold.has(key)) this.shouldHold.set(key, text);
+    return new Promise((resolve) => {
+      const waiting = [...(this.unsaved.get(key)?.waiting ?? []), resolve];
+      this.unsaved.set(key, { text, state: 'new', waiting });
+      this.queueFlush();
+    });
+  }
+
+  retry() {
+    for (const entry of this.unsaved.values()) entry.state = 'failed';
+    this.queueFlush();
+  }
+
+  /** Keeps a copy of a value that could not be read whole. */
+  setAside(key: string, text: string) {
+    const copyKey = `${ASIDE_PREFIX}${key}:${Date.now()}`;
+    this.copyFirst.set(key, copyKey);
+    void this.write(copyKey, text);
+    this.events.onSetAside();
+  }
+
+  /** Stops all writing for the rest of this run. */
+  freeze() {
+    this.isFrozen = true;
+    this.abandonUnsaved();
+  }
+
+  refuseNewerFormat() {
+    this.freeze();
+    this.events.onNewerFormat();
+  }
+
+  /** Removes every key. No write is taken from now until it has succeeded. */
+  async erase() {
+    this.isErasing = true;
+    this.abandonUnsaved();
+    await this.inTurn(eraseKeys);
+    for (const key of this.shouldHold.keys()) this.shouldHold.set(key, null);
+    this.isErasing = false;
+  }
+
+  private abandonUnsaved() {
+    for (const [key, entry] of this.unsaved) this.settle(key, entry, false);
+  }
+
+  private settle(key: string, entry: Unsaved, isStored: boolean) {
+    if (this.unsaved.get(key) === entry) this.unsaved.delete(key);
+    for (const resolve of entry.waiting) resolve(isStored);
+    if (entry.state !== 'new' || this.unsaved.size === 0) this.tellBacklog();
+  }
+
+  private tellBacklog() {
+    this.events.onBacklog([...this.unsaved.values()].some(({ state }) => state !== 'new'));
+  }
+
+  private queueFlush() {
+    if (this.isFlushQueued) return;
+    this.isFlushQueued = true;
+    void this.inTurn(async () => {
+      this.isFlushQueued = false;
+      for (const key of [...this.unsaved.keys()]) await this.tryToStore(key);
+    });
+  }
+
+  private async tryToStore(key: string) {
+    const entry = this.unsaved.get(key);
+    const awaitsCopy = this.unsaved.has(this.copyFirst.get(key) ?? '');
+    if (!entry || entry.state === 'overdue' || awaitsCopy) return;
+
+    const writing = putKey(key, entry.text);
+    try {
+      await withinMs(WRITE_PATIENCE_MS, writing);
+      this.settle(key, entry, true);
+    } catch (error) {
+      reportFailure(error);
+      entry.state = error instanceof TimeoutError ? 'overdue' : 'failed';
+      if (entry.state === 'overdue') this.watchOverdue(key, entry, writing);
+      this.events.onBacklog(this.unsaved.has(key));
     }
-    events.onBacklog(failed.size > 0);
-    return failed;
   }
 
-  /** Resolves to whether it was stored. If not, it stays queued for the next write or retry. */
-  async function write(key: string, text: string | null): Promise<boolean> {
-    unsaved.set(key, text);
-    return !(await inTurn(flush)).has(key);
+  private watchOverdue(key: string, entry: Unsaved, writing: Promise<void>) {
+    this.shouldHold.set(key, (this.unsaved.get(key) ?? entry).text);
+    writing.then(() => {
+      const latest = this.shouldHold.get(key) ?? null;
+      if (latest !== entry.text) void this.write(key, latest);
+      else this.settle(key, entry, true);
+      this.queueFlush();
+    }, reportFailure);
   }
-
-  return {
-    write,
-    retry: () => inTurn(flush),
-
-    /** Keeps a copy of a value that could not be read whole. */
-    setAside(key: string, text: string) {
-      const copyKey = `${ASIDE_PREFIX}${key}:${Date.now()}`;
-      copyFirst.set(key, copyKey);
-      void write(copyKey, text);
-      events.onSetAside();
-    },
-
-    /** Stops all writing for the rest of this run. */
-    freeze() {
-      frozen = true;
-    },
-
-    refuseNewerFormat() {
-      frozen = true;
-      events.onNewerFormat();
-    },
-
-    /** Removes every key. `onErased` runs before any later write can bring one back. */
-    erase: (onErased: () => void) =>
-      inTurn(async () => {
-        const keys = await listKeys();
-        if (keys.length > 0) await AsyncStorage.multiRemove(keys);
-        unsaved.clear();
-        events.onBacklog(false);
-        onErased();
-      }),
-  };
 }

@@ -12,21 +12,19 @@ const DEVICE_FIELDS = {
   reportedToNetwork: false,
 };
 
-const fieldsOf = (row: object, onDevice: boolean) =>
-  Object.fromEntries(Object.entries(row).filter(([name]) => name in DEVICE_FIELDS === onDevice));
+const isDeviceField = ([name]: [string, unknown]) => name in DEVICE_FIELDS;
 
-export const sharedPart = (row: Row): Row => ({
-  id: row.id,
-  updatedAt: row.updatedAt,
-  ...fieldsOf(row, false),
-});
+/** The row without its device fields. */
+export function sharedPart<T extends Row>(row: T): Row {
+  const shared = Object.entries(row).filter((field) => !isDeviceField(field));
+  return { id: row.id, updatedAt: row.updatedAt, ...Object.fromEntries(shared) };
+}
 
 /** Has every device field; the table's schema then drops those that its records lack. */
-export const withDeviceFields = (incoming: Row, local: Row | undefined): Row => ({
-  ...incoming,
-  ...DEVICE_FIELDS,
-  ...fieldsOf(local ?? {}, true),
-});
+export function withDeviceFields(incoming: Row, local: Row | undefined): Row {
+  const kept = Object.entries(local ?? {}).filter(isDeviceField);
+  return { ...incoming, ...DEVICE_FIELDS, ...Object.fromEntries(kept) };
+}
 
 function canonical(value: unknown): unknown {
   if (typeof value !== 'object' || value === null) return value;
@@ -45,9 +43,11 @@ export function supersedes(a: Row, b: Row): boolean {
   return JSON.stringify(canonical(sharedPart(a))) > JSON.stringify(canonical(sharedPart(b)));
 }
 
-/** Always later than the version it replaces, even if the clock has been set back. */
-export const editStamp = (previous: Row | undefined, nowMs: number) =>
-  new Date(Math.max(nowMs, previous ? Date.parse(previous.updatedAt) + 1 : 0)).toISOString();
+/** Always later than the versions it replaces, even if the clock has been set back. */
+export function editStamp(replaced: (Row | undefined)[], nowMs: number): string {
+  const justAfter = replaced.map((row) => (row ? Date.parse(row.updatedAt) + 1 : 0));
+  return new Date(Math.max(nowMs, ...justAfter)).toISOString();
+}
 
 export const isExpired = (row: Row, nowMs: number) =>
   isTombstone(row) && nowMs - Date.parse(row.updatedAt) > TOMBSTONE_LIFE_MS;

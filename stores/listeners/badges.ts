@@ -1,4 +1,5 @@
 import { badgesFor } from '@/lib/practice/achievements';
+import { NEVER_EDITED } from '@/types/fields';
 import { tryEach } from '@/utils/failures';
 
 import { badges, gameNetwork } from '../badgeStore';
@@ -10,26 +11,32 @@ import { goal, settings } from '../settingsStore';
 import { follow } from './follow';
 
 export function connectBadges() {
-  follow([sessions.use, journal.use, goal.collection.use], async () => {
+  follow([sessions, journal, goal], async () => {
     // A badge in a page that could not be read would be earned again, with today's date.
     if (!badges.isWhole()) return;
     const earned = badgesFor({
       sessions: sessions.all().length,
-      longestStreak: currentProgress().streak.longest,
+      longestStreak: currentProgress()?.streak.longest ?? 0,
       journalEntries: journal.all().length,
     });
     for (const code of earned.filter((each) => !badges.find(each))) {
       const earnedAt = new Date().toISOString();
-      void badges.save({ id: code, code, earnedAt, reportedToNetwork: false });
+      void badges.save({
+        id: code,
+        code,
+        earnedAt,
+        reportedToNetwork: false,
+        updatedAt: NEVER_EDITED,
+      });
     }
   });
 
-  follow([badges.use, settings.collection.use], async () => {
+  follow([badges, settings], async () => {
     if (!settings.get().gameOn || !useDevice.getState().online) return;
     const unsent = badges.all().filter((badge) => !badge.reportedToNetwork);
     await tryEach(unsent, async (badge) => {
       await gameNetwork.report(badge);
-      await badges.annotate(badge.id, { reportedToNetwork: true });
+      if (badges.find(badge.id) === badge) void badges.put([{ ...badge, reportedToNetwork: true }]);
     });
   });
 }

@@ -1,5 +1,4 @@
 import { healthSink } from '@/lib/services/health';
-import { sampleIdFor } from '@/lib/services/health/types';
 import type { Session, Tombstone } from '@/types/records';
 import { tryEach } from '@/utils/failures';
 
@@ -9,27 +8,23 @@ import { settings } from '../settingsStore';
 import { follow } from './follow';
 
 function unwrittenSessions(): Session[] {
-  const { healthSyncOn, healthSyncSince } = settings.get();
-  if (!healthSyncOn || healthSyncSince === null) return [];
-  return sessions
-    .all()
-    .filter(
-      (each) => !each.healthSynced && (each.healthSampleId || each.endedAt >= healthSyncSince),
-    );
+  if (!settings.get().healthSyncOn) return [];
+  return sessions.all().filter((session) => session.healthSampleId && !session.healthSynced);
 }
 
-async function write({ id, startedAt, endedAt, healthSampleId }: Session) {
-  const start = new Date(startedAt);
-  // Noted first, so that deleting the session finds the sample even after a crash mid-write.
-  if (!healthSampleId) await sessions.annotate(id, { healthSampleId: sampleIdFor(start) });
+async function writeSample({ id, startedAt, endedAt }: Session) {
   if (!sessions.find(id)) return;
-  await healthSink.writeMindful(start, new Date(endedAt));
-  if (sessions.find(id)) await sessions.annotate(id, { healthSynced: true });
+  await healthSink.writeMindful(new Date(startedAt), new Date(endedAt));
+  const session = sessions.find(id);
+  if (session) void sessions.put([{ ...session, healthSynced: true }]);
 }
 
-async function remove({ id, healthSampleId }: Tombstone) {
-  await healthSink.delete(healthSampleId!);
-  await sessions.annotate(id, { healthSampleId: null });
+async function deleteSample(tombstone: Tombstone) {
+  // A backup may have brought the session back.
+  const isStillDeleted = () => sessions.rowWithId(tombstone.id) === tombstone;
+  if (!tombstone.healthSampleId || !isStillDeleted()) return;
+  await healthSink.delete(tombstone.healthSampleId);
+  if (isStillDeleted()) void sessions.put([{ ...tombstone, healthSampleId: null }]);
 }
 
 async function hasAccess() {
@@ -40,15 +35,15 @@ async function hasAccess() {
 
 /** The sessions and their tombstones are the queue, so it survives a restart. */
 export function connectHealth() {
-  follow([sessions.use, settings.collection.use], async () => {
-    const deleted = sessions.use.getState().tombstones.filter((each) => each.healthSampleId);
+  follow([sessions, settings], async () => {
+    const deleted = sessions.tombstones().filter((each) => each.healthSampleId);
+    const unwritten = unwrittenSessions();
     const hasWork = settings.get().healthSyncOn || deleted.length > 0;
     if (!hasWork || !(await hasAccess())) return;
+    // The health store follows the disk. Ahead of it, a kill would part a session from its sample.
+    if (!(await sessions.whenStored())) return;
 
-    const jobs = [
-      ...deleted.map((each) => () => remove(each)),
-      ...unwrittenSessions().map((each) => () => write(each)),
-    ];
-    await tryEach(jobs, (job) => job());
+    const steps = [() => tryEach(deleted, deleteSample), () => tryEach(unwritten, writeSample)];
+    await tryEach(steps, (step) => step());
   });
 }

@@ -6,7 +6,7 @@ import type { Reminder } from '@/types/records';
 import { tryEach } from '@/utils/failures';
 
 import { useDevice } from '../deviceStore';
-import { checkAccess, reminders } from '../reminderStore';
+import { checkAccess, reminders, useReminderAccess } from '../reminderStore';
 import { settings } from '../settingsStore';
 import { follow } from './follow';
 
@@ -26,9 +26,9 @@ function circumstancesOf({ kind }: Reminder): string {
 }
 
 function enableNewlyPermitted(access: ReminderAccess) {
-  for (const { id, kind, awaitingPermission } of reminders.all()) {
-    if (awaitingPermission && isPermitted(kind, access)) {
-      void reminders.edit(id, { enabled: true, awaitingPermission: false });
+  for (const reminder of reminders.all()) {
+    if (reminder.awaitingPermission && isPermitted(reminder.kind, access)) {
+      void reminders.save({ ...reminder, enabled: true, awaitingPermission: false });
     }
   }
 }
@@ -50,7 +50,7 @@ function noteHandles(wantedHandles: string[]) {
     const isScheduled = wantedHandles.includes(handle) && scheduledUnder.has(handle);
     const osNotificationId = isScheduled ? handle : null;
     if (reminder.osNotificationId !== osNotificationId) {
-      void reminders.annotate(reminder.id, { osNotificationId });
+      void reminders.put([{ ...reminder, osNotificationId }]);
     }
   }
 }
@@ -68,7 +68,8 @@ async function matchSystem() {
   const isUpToDate = (reminder: Reminder) =>
     held.includes(handleOf(reminder)) &&
     scheduledUnder.get(handleOf(reminder)) === circumstancesOf(reminder);
-  const toCancel = held.filter((handle) => !wantedHandles.includes(handle));
+  // A reminder in a page that could not be read is no orphan.
+  const toCancel = reminders.isWhole() ? held.filter((each) => !wantedHandles.includes(each)) : [];
   const toSchedule = active.filter((reminder) => !isUpToDate(reminder));
 
   // Cancelling comes first, which makes room under the system's limit.
@@ -82,5 +83,5 @@ async function matchSystem() {
 
 /** Makes the system's notifications and geofences equal ours. */
 export function connectReminders() {
-  follow([reminders.use, settings.collection.use], matchSystem);
+  follow([reminders, settings, useReminderAccess], matchSystem);
 }

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { FREE_TRACK } from '@/lib/breathing/patterns';
 import { musicPlayer } from '@/lib/services/music';
 import { PHASES } from '@/types/records';
+import { DEFAULT_VOLUME } from '@/types/settings';
 
 import { useDevice } from '../deviceStore';
 import {
@@ -13,7 +14,7 @@ import {
   type LiveSession,
   type Outcome,
 } from '../liveSessionStore';
-import { DEFAULT_VOLUME, settings } from '../settingsStore';
+import { settings } from '../settingsStore';
 
 /** The longer one outlasts the chime. */
 const FADE_MS = { completed: 4000, stopped: 600 };
@@ -25,7 +26,7 @@ const volume = () => settings.get().musicVolume || DEFAULT_VOLUME;
 
 /** Only a playing sound hears of a call, so silence plays when there is no music. */
 function matchLoop(live: LiveSession) {
-  const { phaseTonesOn } = settings.get();
+  const phaseTonesOn = settings.get().cueSound === 'tones';
   if (!isRunning(live)) musicPlayer.pause();
   else if (live.musicOn) musicPlayer.play(live.pattern.trackId ?? FREE_TRACK, volume());
   else if (phaseTonesOn || SILENCE_COSTS_NOTHING) musicPlayer.play('silence', volume());
@@ -33,7 +34,7 @@ function matchLoop(live: LiveSession) {
 }
 
 function follow(live: LiveSession, before: LiveSession | null) {
-  const { phaseTonesOn } = settings.get();
+  const phaseTonesOn = settings.get().cueSound === 'tones';
   const isCue = isNewCue(live, before);
   if (isCue && phaseTonesOn) musicPlayer.playTone(live.moment.phase, volume());
   // Again at each cue: a browser refuses audio until the first tap, and a phone during a call.
@@ -42,7 +43,8 @@ function follow(live: LiveSession, before: LiveSession | null) {
 }
 
 function finish({ session, unwell }: Outcome) {
-  if (session.completed && settings.get().phaseTonesOn) musicPlayer.playTone('chime', volume());
+  if (session.completed && settings.get().cueSound === 'tones')
+    musicPlayer.playTone('chime', volume());
   musicPlayer.stop(unwell ? 0 : FADE_MS[session.completed ? 'completed' : 'stopped']);
 }
 

@@ -2,25 +2,16 @@ import { Platform } from 'react-native';
 
 import { tryEach } from '@/utils/failures';
 import { publishWidget } from '@/widgets/host';
-import { snapshotOf, storeSnapshot } from '@/widgets/snapshot';
+import { storeSnapshot } from '@/widgets/snapshot';
 import type { WidgetSource } from '@/widgets/view';
 
 import { useDevice } from '../deviceStore';
 import { useLink } from '../linkStore';
-import { defaultPattern, patterns } from '../patternStore';
-import { practiceDays, useLaunchSnapshot } from '../progressStore';
+import { patterns } from '../patternStore';
 import { sessions } from '../sessionStore';
 import { goal, settings } from '../settingsStore';
+import { widgetSource } from '../widgetStore';
 import { follow } from './follow';
-
-function currentSource(): WidgetSource {
-  // Part of the history would make a long streak look short.
-  if (!sessions.isWhole()) return useLaunchSnapshot.getState().snapshot ?? 'unavailable';
-  const isFirstLaunch = settings.get().disclaimerAcceptedAt === null && sessions.all().length === 0;
-  if (isFirstLaunch) return 'unopened';
-  const { today } = useDevice.getState();
-  return snapshotOf(today, practiceDays(), goal.get().dailyMinutes, defaultPattern());
-}
 
 /** Besides new content, a change in any of these calls for publishing. */
 function occasion() {
@@ -41,15 +32,9 @@ async function store(source: WidgetSource) {
 export function connectWidget() {
   let published: string | undefined;
 
-  const stores = [
-    sessions.use,
-    goal.collection.use,
-    patterns.use,
-    settings.collection.use,
-    useLink,
-  ];
+  const stores = [sessions, goal, patterns, settings, useLink];
   follow(stores, async () => {
-    const source = currentSource();
+    const source = widgetSource();
     const content = JSON.stringify([source, occasion()]);
     if (content === published) return;
     published = undefined;

@@ -1,7 +1,7 @@
 // What Android runs with the app closed. It reads one key, and loads no store or screen.
 import type { WidgetTaskHandlerProps } from 'react-native-android-widget';
 
-import { listKeys } from '@/lib/storage/disk';
+import { listKeys } from '@/lib/storage/keys';
 import { bestEffort, reportAndUse } from '@/utils/failures';
 
 import { readSnapshot } from '../snapshot';

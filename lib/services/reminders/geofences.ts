@@ -4,8 +4,7 @@ import * as v from 'valibot';
 
 import { createCache } from '@/lib/storage/cache';
 import { GEOFENCES_KEY } from '@/lib/storage/format';
-import { place } from '@/lib/storage/schemas';
-import type { LocationReminder } from '@/types/records';
+import { PLACE_FIELDS, type LocationReminder } from '@/types/records';
 import { createQueue } from '@/utils/async';
 import { bestEffort, reportFailure } from '@/utils/failures';
 
@@ -14,11 +13,11 @@ import { notifyNow } from './notifications';
 const TASK = 'location-reminders';
 
 const fenceSchema = v.object({
-  ...place,
+  ...PLACE_FIELDS,
   handle: v.string(),
   label: v.string(),
   /** Where the phone was last seen to be; null until the first report. */
-  side: v.nullable(place.trigger),
+  side: v.nullable(PLACE_FIELDS.trigger),
 });
 type Fence = v.InferOutput<typeof fenceSchema>;
 

@@ -48,6 +48,8 @@ export function readNumber(text: string, { min, max, decimals = 0 }: Range): Rea
 /** Counts code points, so that an emoji is not counted as two. */
 export const characterCount = (text: string) => [...text].length;
 
+export const isBlank = (text: string) => text.trim() === '';
+
 export function readText(text: string, { min, max }: Range): Reading<string> {
   const value = text.trim();
   const length = characterCount(value);
@@ -59,9 +61,13 @@ export function readText(text: string, { min, max }: Range): Reading<string> {
 /** Like readText, for a name that is shown on one line. */
 export const readLine = (text: string, range: Range) => readText(text.replace(/\s+/g, ' '), range);
 
-type FormReading<T> =
-  | { value: T; errors: Partial<Record<keyof T, undefined>> }
-  | { value?: undefined; errors: Partial<Record<keyof T, string>> };
+export type FormErrors<Name extends PropertyKey> = Partial<Record<Name, string>>;
+
+/** A form's result, or the message of each field that was refused. */
+export interface FormReading<T, Name extends PropertyKey = keyof T> {
+  value?: T;
+  errors: FormErrors<Name>;
+}
 
 /** Gathers a form's fields: all their values, or each refused field's message. */
 export function readForm<T extends object>(fields: {
@@ -71,7 +77,7 @@ export function readForm<T extends object>(fields: {
   const refused = entries.filter(([, field]) => field.error !== undefined);
   if (refused.length > 0) {
     const errors = Object.fromEntries(refused.map(([name, field]) => [name, field.error]));
-    return { errors: errors as Partial<Record<keyof T, string>> };
+    return { errors: errors as FormErrors<keyof T> };
   }
   const value = Object.fromEntries(entries.map(([name, field]) => [name, field.value]));
   return { value: value as T, errors: {} };
