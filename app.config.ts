@@ -85,6 +85,7 @@ export default {
   plugins: [
     // First in the list, so that they run after the plugins whose work they change.
     './plugins/withOfflineApp.ts',
+    './plugins/withDeviceTransfer.ts',
     './plugins/withExactAlarms.ts',
     './plugins/withWidgetPlaceholder.ts',
     ['expo-router', { sitemap: false }],

@@ -26,3 +26,9 @@ export function lengthText(ms: number): string {
 /** The time of day as the device's language writes it. */
 export const localTimeText = (at: Date | string) =>
   new Date(at).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+
+/** "a, b and c" */
+export function listText(items: readonly string[]): string {
+  const last = items.at(-1) ?? '';
+  return items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${last}` : last;
+}

@@ -7,7 +7,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { useDevice } from '@/stores/deviceStore';
 import { switchHealthSync, useHealth } from '@/stores/healthStore';
-import { settings } from '@/stores/settingsStore';
+import { useSetting } from '@/stores/settingsStore';
 
 import { SettingSwitch } from './SettingSwitch';
 
@@ -23,7 +23,7 @@ const HEALTH_DETAIL = Platform.select({
 });
 
 function HealthSwitch() {
-  const on = settings.useValue((each) => each.healthSyncOn);
+  const on = useSetting('healthSyncOn');
   const { problem } = useHealth();
   return (
     <>
@@ -38,8 +38,8 @@ function HealthSwitch() {
 }
 
 export function Connections() {
-  const gameOn = settings.useValue((each) => each.gameOn);
-  const syncOn = settings.useValue((each) => each.cloudSyncOn);
+  const gameOn = useSetting('gameOn');
+  const syncOn = useSetting('cloudSyncOn');
   const online = useDevice((state) => state.online);
   const waiting = syncOn && !online ? 'Unavailable offline; changes are queued. ' : '';
   return (

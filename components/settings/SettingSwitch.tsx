@@ -1,16 +1,17 @@
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { settings } from '@/stores/settingsStore';
+import { changeSettings, useSetting } from '@/stores/settingsStore';
+import type { Settings } from '@/types/settings';
+
+type SwitchName = {
+  [Name in keyof Settings]: Settings[Name] extends boolean ? Name : never;
+}[keyof Settings];
 
 interface Props {
-  name: 'hapticsOn' | 'phaseTonesOn' | 'settleInOn' | 'cloudSyncOn' | 'gameOn';
+  name: SwitchName;
   title: string;
   detail: string;
 }
 
 export const SettingSwitch = ({ name, ...words }: Props) => (
-  <SwitchRow
-    {...words}
-    on={settings.useValue((each) => each[name])}
-    onChange={(on) => settings.change({ [name]: on })}
-  />
+  <SwitchRow {...words} on={useSetting(name)} onChange={(on) => changeSettings({ [name]: on })} />
 );

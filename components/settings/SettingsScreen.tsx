@@ -4,7 +4,8 @@ import { Screen } from '@/components/shell/Screen';
 import { Choice } from '@/components/ui/Choice';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { settings, useGoalMinutes, usePro } from '@/stores/settingsStore';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { changeSettings, useGoalMinutes, usePro, useSetting } from '@/stores/settingsStore';
 
 import { Connections } from './Connections';
 import { SettingSwitch } from './SettingSwitch';
@@ -16,7 +17,8 @@ const VOLUMES = [0, 0.25, 0.5, 0.75, 1].map((value) => ({
 }));
 
 export function SettingsScreen() {
-  const volume = settings.useValue((each) => each.musicVolume);
+  const volume = useSetting('musicVolume');
+  const cueSound = useSetting('cueSound');
   const goalMinutes = useGoalMinutes();
   const pro = usePro();
   return (
@@ -44,10 +46,11 @@ export function SettingsScreen() {
           title="Haptics"
           detail="One tap to inhale, two to exhale."
         />
-        <SettingSwitch
-          name="phaseTonesOn"
+        <SwitchRow
           title="Phase tones"
           detail="A soft tone for each phase, and a chime at the end."
+          on={cueSound === 'tones'}
+          onChange={(on) => changeSettings({ cueSound: on ? 'tones' : 'none' })}
         />
         <SettingSwitch
           name="settleInOn"
@@ -59,7 +62,7 @@ export function SettingsScreen() {
           className="p-4"
           options={VOLUMES}
           value={volume}
-          onChange={(musicVolume) => settings.change({ musicVolume })}
+          onChange={(musicVolume) => changeSettings({ musicVolume })}
         />
       </RowGroup>
       <Connections />

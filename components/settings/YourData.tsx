@@ -1,54 +1,59 @@
-import { router } from 'expo-router';
-
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { deleteAllData, exportSetAside } from '@/stores/allData';
-import { exportJournal, journal } from '@/stores/journalStore';
-import { showNotice } from '@/stores/noticeStore';
+import { dayOf, dayText } from '@/lib/practice/days';
+import { deleteAllData } from '@/stores/allData';
+import { backUp, exportJournal, exportSetAside } from '@/stores/backup/exports';
+import { useFileTask, type FileTask } from '@/stores/backup/fileTask';
+import { restoreBackup } from '@/stores/backup/restore';
 import { askUser } from '@/stores/questionStore';
+import { useSetting } from '@/stores/settingsStore';
 import { useStorage } from '@/stores/storageStore';
-import { reportFailure } from '@/utils/failures';
-import { counted } from '@/utils/words';
 
-const orTell = (action: () => Promise<void>, failure: string) => () =>
-  void action().catch((error: unknown) => {
-    reportFailure(error);
-    showNotice(failure);
+async function confirmDeleteAll() {
+  const isConfirmed = await askUser({
+    title: 'Delete all data?',
+    text: 'Your sessions, journal, patterns, reminders, badges, settings and Pro unlock are removed from this device for good. Samples already in the health store stay there.',
+    confirmLabel: 'Delete everything',
   });
-
-const EXPORT_FAILED = 'The file could not be exported. Free some storage space and try again.';
+  if (isConfirmed) await deleteAllData();
+}
 
 export function YourData() {
-  const { records, loaded } = journal.use();
+  const lastBackupAt = useSetting('lastBackupAt');
   const hasSetAside = useStorage((state) => state.hasSetAside);
-  const canExport = loaded && records.length > 0;
-
-  async function confirmDelete() {
-    const isConfirmed = await askUser({
-      title: 'Delete all data?',
-      text: 'Your sessions, journal, patterns, reminders, badges, settings and Pro unlock are removed from this device for good. Samples already in the health store stay there.',
-      confirmLabel: 'Delete everything',
-    });
-    if (!isConfirmed) return;
-    // So that accepting the safety notice again leads to Home.
-    router.navigate('/');
-    orTell(deleteAllData, 'Your data could not be deleted. Please try again.')();
-  }
+  const { task, progress } = useFileTask();
+  const progressOf = (name: FileTask) => (task === name ? progress : null);
+  const lastBackup = lastBackupAt
+    ? `Last made ${dayText(dayOf(new Date(lastBackupAt)))}`
+    : 'None made yet';
 
   return (
-    <RowGroup title="Your data" note="There is no account. Everything stays on this device.">
+    <RowGroup
+      title="Your data"
+      note="There is no account. Everything stays on this device, so a backup is how it reaches a new one. The file holds your journal and has no password."
+    >
       <Row
-        icon="share"
-        title="Export journal"
-        detail={
-          canExport
-            ? `${counted(records.length, 'entry', 'entries')}, as a text file`
-            : loaded
-              ? 'No entries yet'
-              : 'Loading…'
-        }
+        icon="upload"
+        title="Back up"
+        detail={progressOf('backup') ?? lastBackup}
+        testID="backup-export"
         chevron={false}
-        onPress={canExport ? orTell(exportJournal, EXPORT_FAILED) : undefined}
+        onPress={backUp}
+      />
+      <Row
+        icon="download"
+        title="Restore"
+        detail={progressOf('restore') ?? 'Adds what is missing from a backup file'}
+        testID="backup-import"
+        chevron={false}
+        onPress={restoreBackup}
+      />
+      <Row
+        icon="file-text"
+        title="Export journal"
+        detail={progressOf('export') ?? 'Entries and drafts, as a text file'}
+        chevron={false}
+        onPress={exportJournal}
       />
       {hasSetAside && (
         <Row
@@ -56,10 +61,16 @@ export function YourData() {
           title="Export set-aside data"
           detail="Records that were found damaged, as they were"
           chevron={false}
-          onPress={orTell(exportSetAside, EXPORT_FAILED)}
+          onPress={exportSetAside}
         />
       )}
-      <Row danger icon="trash-2" title="Delete all data" chevron={false} onPress={confirmDelete} />
+      <Row
+        danger
+        icon="trash-2"
+        title="Delete all data"
+        chevron={false}
+        onPress={confirmDeleteAll}
+      />
     </RowGroup>
   );
 }

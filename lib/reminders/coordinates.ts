@@ -1,5 +1,5 @@
 import { LIMITS } from '@/types/limits';
-import { plainNumerals, type Reading } from '@/utils/typed';
+import { plainNumerals, type Reading } from '@/utils/input';
 
 export interface Coordinates {
   lat: number;

@@ -1,7 +1,7 @@
 import { WEEK_ORDER } from '@/lib/practice/days';
 import { LIMITS } from '@/types/limits';
 import type { LocationReminder, Reminder, TimeReminder } from '@/types/records';
-import { readForm, readLine, readNumber } from '@/utils/typed';
+import { readForm, readLine, readNumber, type FormReading } from '@/utils/input';
 
 import { coordinatesText, readCoordinates } from './coordinates';
 import { readTime } from './time';
@@ -27,10 +27,9 @@ export function reminderFormOf(reminder: Reminder | undefined) {
 
 type ReminderForm = ReturnType<typeof reminderFormOf>;
 
-export function readReminderForm(form: ReminderForm): {
-  value?: ReminderChoices;
-  errors: Partial<Record<keyof ReminderForm, string>>;
-} {
+export function readReminderForm(
+  form: ReminderForm,
+): FormReading<ReminderChoices, keyof ReminderForm> {
   const label = readLine(form.label, LIMITS.labelLength);
   if (form.kind === 'time') {
     const { value, errors } = readForm({

@@ -49,3 +49,12 @@ export function describeReminder(reminder: Reminder): { title: string; detail: s
         ];
   return { title: reminder.label ? `${when} · ${reminder.label}` : when, detail };
 }
+
+/** When it rings, whatever its label. */
+const occasionOf = (reminder: Reminder) =>
+  reminder.kind === 'time'
+    ? [reminder.time, [...reminder.weekdays].sort()].join()
+    : [reminder.lat, reminder.lng, reminder.radiusM, reminder.trigger].join();
+
+export const isDuplicate = (reminder: Reminder, all: readonly Reminder[]) =>
+  all.some((other) => other.id !== reminder.id && occasionOf(other) === occasionOf(reminder));

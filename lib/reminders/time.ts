@@ -1,4 +1,4 @@
-import { plainNumerals, type Reading } from '@/utils/typed';
+import { plainNumerals, type Reading } from '@/utils/input';
 import { timeOfDay } from '@/utils/words';
 
 /** Reads "7:30", "07.30", "0730", "19h30", "7 pm" and the like as HH:MM. */

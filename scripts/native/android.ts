@@ -86,6 +86,15 @@ export async function androidChecks(root: string) {
       assert.match(properties, /^android\.minSdkVersion=26$/m);
     },
 
+    'Android’s phone-to-phone transfer carries the database, and no cloud backup does'() {
+      assert.equal(application.$['android:dataExtractionRules'], '@xml/data_extraction_rules');
+      const rules = readFileSync(join(main, 'res/xml/data_extraction_rules.xml'), 'utf8');
+      const [cloud = '', transfer = ''] = rules.split('<device-transfer>');
+      assert.match(cloud, /<exclude domain="database"\/>/);
+      assert.doesNotMatch(cloud, /<include/);
+      assert.match(transfer, /<include domain="database" path="\."\/>/);
+    },
+
     'Android exact alarms keep no library’s version cap'() {
       const uses = manifest.manifest['uses-permission']?.map(({ $ }) => $);
       assert.deepEqual(
