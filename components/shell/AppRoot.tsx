@@ -9,11 +9,12 @@ import { View } from 'react-native';
 import { SafetyNotice } from '@/components/safety/SafetyNotice';
 import { PALETTES } from '@/lib/theme/palette';
 import { usePalette } from '@/lib/theme/usePalette';
-import { acceptSafetyNotice, settings } from '@/stores/settingsStore';
+import { acceptSafetyNotice, useSetting } from '@/stores/settingsStore';
 import { useStorage } from '@/stores/storageStore';
 
 import { QuestionDialog } from './QuestionDialog';
 import { StorageBarrier } from './StorageBarrier';
+import { TapGuard } from './TapGuard';
 import { useIncomingLinks } from './useIncomingLinks';
 
 function Screens() {
@@ -34,7 +35,7 @@ function Screens() {
 /** The navigator mounts only when all is ready; the link that opened the app waits for it. */
 function Gate() {
   const status = useStorage((state) => state.status);
-  const hasAccepted = settings.useValue((each) => each.disclaimerAcceptedAt !== null);
+  const hasAccepted = useSetting('disclaimerAcceptedAt') !== null;
   useEffect(() => {
     if (status !== 'loading') SplashScreen.hide();
   }, [status]);
@@ -53,9 +54,11 @@ export function AppRoot() {
     <ThemeProvider value={{ ...base, colors }}>
       <StatusBar style="auto" />
       <View className="flex-1 bg-background">
-        <Gate />
-        <QuestionDialog />
-        <PortalHost />
+        <TapGuard>
+          <Gate />
+          <QuestionDialog />
+          <PortalHost />
+        </TapGuard>
       </View>
     </ThemeProvider>
   );

@@ -1,9 +1,15 @@
 import { cva } from 'class-variance-authority';
-import { ActivityIndicator, Pressable, type PressableProps } from 'react-native';
+import {
+  ActivityIndicator,
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+} from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import type { ColorToken } from '@/lib/theme/palette';
 import { usePalette } from '@/lib/theme/usePalette';
+import { letNextTapCount } from '@/utils/doubleTap';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -42,10 +48,28 @@ export interface ButtonProps extends Omit<PressableProps, 'children'> {
   variant?: keyof typeof LABEL_COLORS;
   size?: 'regular' | 'large' | 'icon';
   busy?: boolean;
+  /** Quick taps all count, as on a stepper. Elsewhere a double tap is one tap. */
+  repeats?: boolean;
 }
 
 export function Button(props: ButtonProps) {
-  const { label, icon, variant = 'primary', size = 'regular', busy, className, ...rest } = props;
+  const {
+    label,
+    icon,
+    variant = 'primary',
+    size = 'regular',
+    busy,
+    repeats,
+    onPress,
+    className,
+    ...rest
+  } = props;
+
+  function press(event: GestureResponderEvent) {
+    if (repeats) letNextTapCount();
+    onPress?.(event);
+  }
+
   const color = usePalette()[LABEL_COLORS[variant]];
   return (
     <Pressable
@@ -53,6 +77,7 @@ export function Button(props: ButtonProps) {
       aria-label={label}
       aria-busy={busy}
       className={twMerge(buttonClasses({ variant, size, disabled: rest.disabled }), className)}
+      onPress={press}
       {...rest}
     >
       {busy && <ActivityIndicator aria-hidden color={color} />}

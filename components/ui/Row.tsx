@@ -12,15 +12,17 @@ interface RowProps extends Words {
   /** Makes the row one of a set of choices. */
   chosen?: boolean;
   chevron?: boolean;
+  testID?: string;
 }
 
-export function Row({ onPress, aside, chosen, chevron = !aside, ...words }: RowProps) {
+export function Row({ onPress, aside, chosen, chevron = !aside, testID, ...words }: RowProps) {
   const role = chosen === undefined ? 'button' : 'radio';
   return (
     <View className="flex-row items-center">
       {onPress ? (
         <Pressable
           role={role}
+          testID={testID}
           aria-checked={chosen}
           onPress={onPress}
           className={twMerge(ROW_CLASSES, 'flex-1 active:bg-muted')}
