@@ -1,1 +1,1 @@
-export { EntryEditor as default } from '@/components/journal/EntryEditor';
+export { EntryScreen as default } from '@/components/journal/EntryScreen';

@@ -1,40 +1,40 @@
-import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useLeaveGuard } from '@/components/shell/useLeaveGuard';
-import { Button } from '@/components/ui/Button';
+import { SaveFooter } from '@/components/shell/SaveFooter';
+import { useForm } from '@/components/shell/useForm';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
-import { goal, useGoalMinutes } from '@/stores/settingsStore';
+import { changeGoal, useGoalMinutes } from '@/stores/settingsStore';
 import { LIMITS } from '@/types/limits';
-import { readNumber } from '@/utils/typed';
+import { readForm, readNumber } from '@/utils/input';
 import { counted } from '@/utils/words';
 
-export function GoalCard() {
-  const minutes = useGoalMinutes();
-  const [typed, setTyped] = useState<string | null>(null);
-  const reading = readNumber(typed ?? String(minutes), LIMITS.dailyMinutes);
-  useLeaveGuard(reading.value !== minutes);
+const readGoalForm = ({ minutes }: { minutes: string }) =>
+  readForm({ minutes: readNumber(minutes, LIMITS.dailyMinutes) });
 
-  function save() {
-    if (reading.value === undefined) return;
-    if (reading.value !== minutes) void goal.change({ dailyMinutes: reading.value });
-    setTyped(null);
-    Keyboard.dismiss();
-  }
+export function GoalCard() {
+  const goalMinutes = useGoalMinutes();
+  const form = useForm({ initial: { minutes: String(goalMinutes) }, read: readGoalForm });
+
+  const save = () =>
+    form.submit(({ minutes }) => {
+      if (minutes !== goalMinutes) void changeGoal(minutes);
+      form.startOver({ minutes: String(minutes) });
+      Keyboard.dismiss();
+    });
 
   return (
     <Card>
       <Field
         label="Daily goal in minutes"
         inputMode="numeric"
-        value={typed ?? String(minutes)}
-        onChangeText={setTyped}
+        value={form.values.minutes}
+        onChangeText={form.setter('minutes')}
         onSubmitEditing={save}
-        error={reading.error}
-        hint={`A day joins your streak at ${counted(minutes, 'minute')}. A new goal applies to past days too.`}
+        error={form.errors.minutes}
+        hint={`A day joins your streak at ${counted(goalMinutes, 'minute')}. A new goal applies to past days too.`}
       />
-      {typed !== null && <Button label="Save goal" onPress={save} />}
+      {form.isChanged && <SaveFooter form={form} label="Save goal" onSave={save} />}
     </Card>
   );
 }

@@ -18,7 +18,12 @@ export const EntryCard = memo(function EntryCard(props: { entry: JournalEntry; i
   return (
     <Pressable
       role="button"
-      onPress={() => router.navigate({ pathname: '/entry', params: { id: entry.id } })}
+      onPress={() =>
+        router.navigate({
+          pathname: '/entry',
+          params: isDraft ? { draftId: entry.id } : { id: entry.id },
+        })
+      }
       className={twMerge(
         'gap-1 rounded-xl border bg-card p-4 active:bg-muted',
         isDraft ? 'border-accent' : 'border-border',

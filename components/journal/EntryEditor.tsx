@@ -1,69 +1,81 @@
-import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useMemo } from 'react';
 
-import { goBack } from '@/components/shell/navigation';
 import { SaveFooter } from '@/components/shell/SaveFooter';
 import { Screen } from '@/components/shell/Screen';
 import { useComeBackHere } from '@/components/shell/unsavedForms';
+import { useForm } from '@/components/shell/useForm';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ONE_TO_FIVE } from '@/components/ui/Chips';
 import { Choice } from '@/components/ui/Choice';
 import { Field } from '@/components/ui/Field';
-import { Loading } from '@/components/ui/Loading';
+import { entryFormOf, readEntryForm } from '@/lib/journal/form';
 import { dayText } from '@/lib/practice/days';
-import { blankEntry, deleteEntry, drafts, journal, saveEntry } from '@/stores/journalStore';
+import { discardDraft, saveEntry } from '@/stores/journalStore';
 import { askUser } from '@/stores/questionStore';
 import { sessions } from '@/stores/sessionStore';
 import { LIMITS } from '@/types/limits';
-import { characterCount, readText } from '@/utils/typed';
+import type { JournalEntry } from '@/types/records';
+import { characterCount } from '@/utils/input';
 import { clockText } from '@/utils/words';
 
+import { DeleteEntryButton } from './DeleteEntryButton';
 import { MOOD_OPTIONS } from './moods';
-import { useDraft } from './useDraft';
+import { isWorthKeeping, useDraft } from './useDraft';
 
-function Editor({ id = '', sessionId }: { id?: string; sessionId?: string }) {
-  const [initial] = useState(
-    () => drafts.find(id) ?? journal.find(id) ?? blankEntry(sessionId ?? null),
-  );
-  const [exists] = useState(() => !!journal.find(initial.id));
-  const { entry, change, finish, isUnsaved } = useDraft(initial);
-  const [wasSubmitted, setSubmitted] = useState(false);
+interface Props {
+  entry: JournalEntry;
+  /** `entry` is a draft from before. */
+  isDraft: boolean;
+  /** An entry with this id has been saved. */
+  isSaved: boolean;
+}
+
+function titleOf({ isDraft, isSaved }: Props) {
+  if (isDraft) return 'Draft';
+  return isSaved ? 'Edit entry' : 'New entry';
+}
+
+export function EntryEditor(props: Props) {
+  const { entry, isDraft, isSaved } = props;
+  const form = useForm({ initial: entryFormOf(entry), read: readEntryForm, keepsDraft: true });
+  const { values, errors, setter } = form;
+  const typed = useMemo(() => ({ ...entry, ...values }), [entry, values]);
+  const endDrafting = useDraft(typed);
+  const isUnsaved = !form.isDone && isWorthKeeping(typed);
   useComeBackHere(isUnsaved);
-  const text = readText(entry.text, LIMITS.journalLength);
   const session = sessions.find(entry.sessionId ?? '');
 
-  function leaveAfter(action: () => Promise<unknown>) {
-    if (!finish()) return;
-    void action();
-    goBack();
+  function close() {
+    endDrafting();
+    form.leave();
   }
 
-  function save() {
-    setSubmitted(true);
-    if (text.value !== undefined) leaveAfter(() => saveEntry({ ...entry, text: text.value }));
-  }
+  const save = () =>
+    form.submit((fields) => {
+      void saveEntry({ ...entry, ...fields });
+      close();
+    });
 
-  const confirm = (verb: string, what: string, action: () => Promise<unknown>) => async () => {
-    const question = {
-      title: `${verb} ${what}?`,
-      text: 'This cannot be undone.',
-      confirmLabel: verb,
-    };
-    if (await askUser(question)) leaveAfter(action);
-  };
+  async function confirmDiscard() {
+    const isConfirmed = await askUser({
+      title: isDraft ? 'Discard this draft?' : 'Discard your changes?',
+      text: isSaved ? 'The saved entry stays as it is.' : 'This cannot be undone.',
+      confirmLabel: 'Discard',
+    });
+    if (!isConfirmed) return;
+    void discardDraft(entry.id);
+    close();
+  }
 
   return (
     <Screen
-      title={exists ? 'Edit entry' : 'New entry'}
-      footer={
-        <SaveFooter
-          testID="journal-save"
-          onSave={save}
-          problem={wasSubmitted && text.error && 'Not saved. Check the note.'}
-        />
-      }
+      title={titleOf(props)}
+      footer={<SaveFooter form={form} testID="journal-save" onSave={save} />}
     >
+      {isDraft && isSaved && (
+        <Banner text="These are your unsaved changes. Your saved entry is unchanged until you tap Save." />
+      )}
       {session && (
         <Banner
           text={`About your ${clockText(session.durationSec)} session on ${dayText(session.day)}`}
@@ -74,50 +86,33 @@ function Editor({ id = '', sessionId }: { id?: string; sessionId?: string }) {
         label="Note"
         testID="journal-text"
         placeholder="How was your breathing? How do you feel?"
-        value={entry.text}
-        onChangeText={(typed) => change({ text: typed })}
-        hint={`${characterCount(entry.text.trim())} of ${LIMITS.journalLength.max} characters`}
-        error={wasSubmitted || entry.text.trim() ? text.error : undefined}
+        value={values.text}
+        onChangeText={setter('text')}
+        hint={`${characterCount(values.text.trim())} of ${LIMITS.journalLength.max} characters`}
+        error={errors.text}
       />
       <Choice
         label="Mood"
         options={MOOD_OPTIONS}
         perRow={3}
-        value={entry.mood}
-        onChange={(mood) => change({ mood })}
+        value={values.mood}
+        onChange={setter('mood')}
       />
       <Choice
         label="Stress level"
         hint="1 is relaxed, 5 is very stressed."
         options={ONE_TO_FIVE}
-        value={entry.stress}
-        onChange={(stress) => change({ stress })}
+        value={values.stress}
+        onChange={setter('stress')}
       />
-      {isUnsaved && (
+      {(isDraft || isUnsaved) && (
         <Button
           variant="outline"
-          label="Discard changes"
-          onPress={confirm('Discard', 'your changes', () => drafts.purge([entry.id]))}
+          label={isDraft ? 'Discard draft' : 'Discard changes'}
+          onPress={confirmDiscard}
         />
       )}
-      {exists && (
-        <Button
-          variant="danger"
-          icon="trash-2"
-          label="Delete entry"
-          onPress={confirm('Delete', 'this entry', () => deleteEntry(entry.id))}
-        />
-      )}
-    </Screen>
-  );
-}
-
-export function EntryEditor() {
-  const params = useLocalSearchParams<{ id?: string; sessionId?: string }>();
-  if (journal.use((state) => state.loaded)) return <Editor {...params} />;
-  return (
-    <Screen title="Journal">
-      <Loading />
+      {isSaved && !isDraft && <DeleteEntryButton id={entry.id} onDeleted={close} />}
     </Screen>
   );
 }

@@ -10,7 +10,7 @@ import { Field } from '@/components/ui/Field';
 import { Loading } from '@/components/ui/Loading';
 import { Message } from '@/components/ui/Message';
 import { searchJournal } from '@/lib/journal/search';
-import { drafts, hasSameContent, journal } from '@/stores/journalStore';
+import { useCurrentDrafts, useIsJournalRead, useJournal } from '@/stores/journalStore';
 import type { Mood } from '@/types/records';
 import { newestFirst } from '@/utils/order';
 
@@ -20,8 +20,9 @@ import { MOOD_OPTIONS } from './moods';
 const FILTERS = [{ value: null, label: 'All' }, ...MOOD_OPTIONS];
 
 export function JournalScreen() {
-  const { records, loaded } = journal.use();
-  const kept = drafts.use((state) => state.records);
+  const records = useJournal((state) => state.records);
+  const kept = useCurrentDrafts();
+  const loaded = useIsJournalRead();
   const [query, setQuery] = useState('');
   const [mood, setMood] = useState<Mood | null>(null);
   const settledQuery = useDeferredValue(query);
@@ -31,8 +32,7 @@ export function JournalScreen() {
     () => searchJournal(entries, settledQuery, mood),
     [entries, settledQuery, mood],
   );
-  const unsaved = kept.filter((draft) => !hasSameContent(draft, journal.find(draft.id)));
-  const shown = [...searchJournal(unsaved, settledQuery, mood), ...found];
+  const shown = [...searchJournal(kept, settledQuery, mood), ...found];
 
   const nothing =
     records.length === 0 ? (

@@ -1,57 +1,64 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 
-import { drafts, hasSameContent, journal } from '@/stores/journalStore';
-import { showNotice, useNotice } from '@/stores/noticeStore';
+import { hasSameContent } from '@/lib/journal/drafts';
+import { useDevice } from '@/stores/deviceStore';
+import { discardDraft, drafts, journal, keepDraft } from '@/stores/journalStore';
+import { dismissNotice, showNotice } from '@/stores/noticeStore';
+import { LIMITS } from '@/types/limits';
 import type { JournalEntry } from '@/types/records';
+import { isBlank } from '@/utils/input';
 
 const KEEP_EVERY_MS = 400;
-/** Twenty times an entry's limit. A huge paste stored whole could make its page unreadable on Android. */
-const LONGEST_DRAFT = 100_000;
-const KEPT_IN_PART = `The first ${LONGEST_DRAFT} characters are kept as a draft in the Journal.`;
-const KEPT = 'What you wrote is kept as a draft in the Journal.';
 
-const isWorthKeeping = (entry: JournalEntry) =>
-  entry.text.trim() !== '' && !hasSameContent(entry, journal.find(entry.id));
+export const isWorthKeeping = (typed: JournalEntry) =>
+  !isBlank(typed.text) && !hasSameContent(typed, journal.find(typed.id));
 
-const keep = (entry: JournalEntry) =>
-  void (isWorthKeeping(entry)
-    ? drafts.save({ ...entry, text: entry.text.slice(0, LONGEST_DRAFT) })
-    : drafts.purge([entry.id]));
+function keep(typed: JournalEntry) {
+  if (!isWorthKeeping(typed)) void discardDraft(typed.id);
+  else void keepDraft(typed);
+}
 
-/** The entry being edited. It is stored as a draft while typed, so no way of leaving loses it. */
-export function useDraft(initial: JournalEntry) {
-  const [entry, setEntry] = useState(initial);
-  /** Null once the entry has been saved or discarded. */
-  const latest = useRef<JournalEntry | null>(initial);
+async function tellKept({ text }: JournalEntry) {
+  if (!(await drafts.whenStored())) return;
+  const { max } = LIMITS.draftLength;
+  const what = text.length > max ? `The first ${max} characters are` : 'What you wrote is';
+  showNotice(`${what} kept as a draft in the Journal.`, 'draft');
+}
+
+/**
+ * Stores what is typed as a draft, so that no way of leaving loses it. Returns a function that
+ * ends the drafting, for when the entry is saved or discarded.
+ */
+export function useDraft(typed: JournalEntry) {
+  /** Null once the drafting has ended. */
+  const latest = useRef<JournalEntry | null>(typed);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   useEffect(() => {
-    if (useNotice.getState().text === KEPT) showNotice(null);
-    return () => {
-      clearTimeout(timer.current);
-      if (!latest.current) return;
-      keep(latest.current);
-      if (!isWorthKeeping(latest.current)) return;
-      showNotice(latest.current.text.length > LONGEST_DRAFT ? KEPT_IN_PART : KEPT);
-    };
-  }, []);
-
-  function change(changes: Partial<JournalEntry>) {
-    if (!latest.current) return;
-    latest.current = { ...latest.current, ...changes };
-    setEntry(latest.current);
+    if (!latest.current || latest.current === typed) return;
+    latest.current = typed;
     timer.current ??= setTimeout(() => {
       timer.current = undefined;
       if (latest.current) keep(latest.current);
     }, KEEP_EVERY_MS);
-  }
+  }, [typed]);
 
-  /** Ends the drafting. Returns false if it had ended already, as on a double tap. */
-  function finish() {
-    const wasOpen = latest.current !== null;
+  useEffect(() => {
+    dismissNotice('draft');
+    // The timer would stand still in the background, where the app may be killed.
+    const unsubscribe = useDevice.subscribe(({ inFront }) => {
+      if (!inFront && latest.current) keep(latest.current);
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timer.current);
+      if (!latest.current) return;
+      keep(latest.current);
+      if (isWorthKeeping(latest.current)) void tellKept(latest.current);
+    };
+  }, []);
+
+  return function endDrafting() {
     latest.current = null;
-    return wasOpen;
-  }
-
-  return { entry, change, finish, isUnsaved: isWorthKeeping(entry) };
+  };
 }

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { CHECK_FIELDS, SaveFooter } from '@/components/shell/SaveFooter';
+import { SaveFooter } from '@/components/shell/SaveFooter';
 import { Screen } from '@/components/shell/Screen';
 import { useForm } from '@/components/shell/useForm';
 import { Banner } from '@/components/ui/Banner';
@@ -33,23 +33,21 @@ export function PatternEditor() {
   const params = useLocalSearchParams<{ id?: string; copyOf?: string }>();
   const [pattern] = useState(() => startingPoint(params));
   const isNew = pattern.id !== params.id;
-  const { values, setter, ...form } = useForm(patternFormOf(pattern));
+  const form = useForm({ initial: patternFormOf(pattern), read: readPatternForm });
+  const { values, errors, setter } = form;
   const { locked, unlessLocked } = useLock();
-  const reading = readPatternForm(values);
 
-  /** A wrong value is flagged as it is typed; an empty field only on Save. */
   const field = (name: 'name' | 'secondsPerCount' | 'endValue' | (typeof PHASES)[number]) => ({
     value: values[name],
     onChangeText: setter(name),
-    error: form.wasSubmitted || values[name] !== '' ? reading.errors[name] : undefined,
+    error: errors[name],
   });
 
-  function save() {
-    form.noteSubmitted();
-    if (!reading.value) return;
-    void patterns.save({ ...pattern, ...reading.value });
-    form.leave();
-  }
+  const save = () =>
+    form.submit((fields) => {
+      void patterns.save({ ...pattern, ...fields });
+      form.leave();
+    });
 
   async function confirmDelete() {
     const isConfirmed = await askUser({
@@ -67,12 +65,7 @@ export function PatternEditor() {
   return (
     <Screen
       title={isNew ? 'New pattern' : 'Edit pattern'}
-      footer={
-        <SaveFooter
-          problem={form.wasSubmitted && !reading.value && CHECK_FIELDS}
-          onSave={() => unlessLocked({ pattern }, save)}
-        />
-      }
+      footer={<SaveFooter form={form} onSave={() => unlessLocked({ pattern }, save)} />}
     >
       {pattern.isBuiltIn ? (
         <View>

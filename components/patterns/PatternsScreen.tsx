@@ -9,13 +9,13 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { useLock } from '@/components/unlock/useLock';
 import { countsText, paceAndLengthText } from '@/lib/breathing/patterns';
 import { OWN_PATTERN, withClassic } from '@/lib/practice/unlock';
-import { patterns, useDefaultPattern } from '@/stores/patternStore';
-import { settings } from '@/stores/settingsStore';
+import { useDefaultPattern, usePatterns } from '@/stores/patternStore';
+import { changeSettings } from '@/stores/settingsStore';
 
 const edit = (params: { id?: string }) => router.navigate({ pathname: '/pattern', params });
 
 export function PatternsScreen() {
-  const all = withClassic(patterns.use((state) => state.records));
+  const all = withClassic(usePatterns((state) => state.records));
   const chosenId = useDefaultPattern().id;
   const { locked, unlessLocked } = useLock();
 
@@ -43,7 +43,7 @@ export function PatternsScreen() {
                 title={name}
                 detail={`${countsText(pattern)} · ${paceAndLengthText(pattern)}`}
                 onPress={() =>
-                  unlessLocked({ pattern }, () => settings.change({ defaultPatternId: id }))
+                  unlessLocked({ pattern }, () => changeSettings({ defaultPatternId: id }))
                 }
                 aside={
                   <Button

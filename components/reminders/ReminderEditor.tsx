@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { CHECK_FIELDS, SaveFooter } from '@/components/shell/SaveFooter';
+import { SaveFooter } from '@/components/shell/SaveFooter';
 import { Screen } from '@/components/shell/Screen';
 import { useForm } from '@/components/shell/useForm';
 import { Button } from '@/components/ui/Button';
@@ -29,22 +29,16 @@ const WHEN = TRIGGERS.map((value) => ({ value, label: TRIGGER_LABELS[value] }));
 export function ReminderEditor() {
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
   const [existing] = useState(() => reminders.find(id));
-  const { values, setter, ...form } = useForm(reminderFormOf(existing));
+  const form = useForm({ initial: reminderFormOf(existing), read: readReminderForm });
+  const { values, errors, setter } = form;
   const { locked, unlessLocked } = useLock();
-  const [saving, setSaving] = useState(false);
-  const [refusal, setRefusal] = useState<string | null>(null);
-  const reading = readReminderForm(values);
-  const errors = form.wasSubmitted ? reading.errors : {};
 
-  async function save() {
-    form.noteSubmitted();
-    if (!reading.value) return;
-    setSaving(true);
-    const reason = await saveReminder(reading.value, reminders.find(id));
-    setRefusal(reason);
-    if (reason) setSaving(false);
-    else form.leave();
-  }
+  const save = () =>
+    form.submit(async (choices) => {
+      const refusal = await saveReminder(choices, reminders.find(id));
+      if (refusal) return refusal;
+      form.leave();
+    });
 
   async function confirmDelete() {
     const isConfirmed = await askUser({
@@ -61,11 +55,7 @@ export function ReminderEditor() {
     <Screen
       title={existing ? 'Edit reminder' : 'New reminder'}
       footer={
-        <SaveFooter
-          busy={saving}
-          problem={form.wasSubmitted && !reading.value ? CHECK_FIELDS : refusal}
-          onSave={() => unlessLocked({ reminder: values.kind }, save)}
-        />
+        <SaveFooter form={form} onSave={() => unlessLocked({ reminder: values.kind }, save)} />
       }
     >
       {!existing && (

@@ -10,7 +10,12 @@ import { useLock } from '@/components/unlock/useLock';
 import { NEED_WORDS, unmetNeeds, type Need } from '@/lib/reminders/access';
 import { describeReminder, isWanted } from '@/lib/reminders/rules';
 import { showNotice } from '@/stores/noticeStore';
-import { reminders, switchReminder, useObstacles, useReminderAccess } from '@/stores/reminderStore';
+import {
+  switchReminder,
+  useObstacles,
+  useReminderAccess,
+  useReminders,
+} from '@/stores/reminderStore';
 import type { Reminder } from '@/types/records';
 
 const IS_BROWSER = Platform.OS === 'web';
@@ -47,7 +52,7 @@ function NeedBanner({ need }: { need: Need }) {
 }
 
 export function ReminderList() {
-  const all = reminders.use((state) => state.records);
+  const all = useReminders((state) => state.records);
   const obstacles = useObstacles();
   const { access } = useReminderAccess();
   const needs = access ? all.filter(isWanted).flatMap(({ kind }) => unmetNeeds(kind, access)) : [];

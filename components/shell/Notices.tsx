@@ -3,9 +3,9 @@ import { useCallback, useContext, useSyncExternalStore } from 'react';
 import { ScrollView } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
+import { readRemaining } from '@/stores/allData';
 import { showNotice, useNotice } from '@/stores/noticeStore';
-import { readRemaining } from '@/stores/startup';
-import { disk, dismissDamage, useStorage } from '@/stores/storageStore';
+import { dismissDamage, retrySaving, useStorage } from '@/stores/storageStore';
 
 /** Screens behind the one in front stay mounted, and must not announce the same message again. */
 function useIsInFront() {
@@ -37,14 +37,14 @@ export function Notices() {
       {saveFailed && (
         <Banner
           problem
-          text="Could not save. Your changes are kept while the app is open. Free some storage space, then retry."
-          action={{ label: 'Retry', onPress: disk.retry }}
+          text="Could not save yet. Your changes are kept while the app is open. Check that there is free storage space, then retry."
+          action={{ label: 'Retry', onPress: retrySaving }}
         />
       )}
       {readFailed && (
         <Banner
           problem
-          text="Some of your data could not be read, so totals may be low. It has not been changed."
+          text="Some of your data could not be read, so your totals wait for it. It has not been changed."
           action={{ label: 'Retry', onPress: readRemaining }}
         />
       )}

@@ -37,6 +37,7 @@ export function QuestionDialog() {
               <Button
                 variant={question.isHarmless ? 'primary' : 'danger'}
                 label={question.confirmLabel}
+                testID={question.confirmTestID}
                 onPress={() => answerQuestion(true)}
               />
               <AlertDialog.Cancel asChild>

@@ -2,18 +2,15 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 
 interface Props {
-  /** Said beside Save as well, because the field may have scrolled out of view. */
-  problem?: string | false | null;
+  form: { problem: string | null; isSaving: boolean };
   onSave(): void;
-  busy?: boolean;
+  label?: string;
   testID?: string;
 }
 
-export const CHECK_FIELDS = 'Not saved. Check the marked fields.';
-
-export const SaveFooter = ({ problem, onSave, busy, testID }: Props) => (
+export const SaveFooter = ({ form, onSave, label = 'Save', testID }: Props) => (
   <>
-    {problem && <Text variant="error">{problem}</Text>}
-    <Button label="Save" onPress={onSave} busy={busy} disabled={busy} testID={testID} />
+    {form.problem && <Text variant="error">{form.problem}</Text>}
+    <Button label={label} onPress={onSave} busy={form.isSaving} testID={testID} />
   </>
 );

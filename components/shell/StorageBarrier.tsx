@@ -1,5 +1,6 @@
 import { Button } from '@/components/ui/Button';
 import { Message } from '@/components/ui/Message';
+import { deleteAllData } from '@/stores/allData';
 import { openData } from '@/stores/startup';
 import { APP_NAME } from '@/utils/identity';
 
@@ -10,6 +11,12 @@ const BARRIERS = {
     title: 'Your data could not be read',
     text: 'Nothing has been changed or deleted. Try again, or restart the device if this goes on.',
     action: { label: 'Try again', onPress: openData },
+  },
+  erasing: { title: 'Deleting your data…', text: undefined, action: undefined },
+  eraseFailed: {
+    title: 'Your data could not be deleted',
+    text: 'Some of it may still be on this device. Try again, or restart the device if this goes on.',
+    action: { label: 'Try again', onPress: deleteAllData },
   },
   newerFormat: {
     title: 'Please update the app',

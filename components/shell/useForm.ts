@@ -1,29 +1,88 @@
-import { useEffect, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+
+import type { FormErrors, FormReading } from '@/utils/input';
 
 import { goBack } from './navigation';
 import { useLeaveGuard } from './useLeaveGuard';
 
-/** A form's values, and the question that stands between unsaved changes and leaving. */
-export function useForm<Values extends object>(initial: Values) {
-  const [pristine] = useState(initial);
-  const [values, setValues] = useState(initial);
-  const [wasSubmitted, setSubmitted] = useState(false);
-  const [isDone, setDone] = useState(false);
-  useLeaveGuard(!isDone && JSON.stringify(values) !== JSON.stringify(pristine));
+const CHECK_FIELDS = 'Not saved. Check the marked fields.';
 
-  // After the render that lifts the guard.
+interface Options<Values, Result> {
+  initial: Values;
+  /** Turns what is typed into the result, or into each field's error. */
+  read(values: Values): FormReading<Result, keyof Values>;
+  /** The form keeps its own draft, so leaving it loses nothing and needs no question. */
+  keepsDraft?: boolean;
+}
+
+/** Stores the result. It may return why it was refused. `isOpen` tells if the form still is. */
+type Save<Result> = (result: Result, isOpen: () => boolean) => Promise<string | void> | void;
+
+/** Every editor's values, errors, submitting and leaving. */
+export function useForm<Values extends object, Result>(options: Options<Values, Result>) {
+  const [initial, setInitial] = useState(options.initial);
+  const [values, setValues] = useState(options.initial);
+  const [wasSubmitted, setSubmitted] = useState(false);
+  const [isSaving, setSaving] = useState(false);
+  const [refusal, setRefusal] = useState<string | null>(null);
+  const [isDone, setDone] = useState(false);
+  const isFocused = useIsFocused();
+  const isOpen = useRef(true);
+
+  const reading = options.read(values);
+  const isChanged = JSON.stringify(values) !== JSON.stringify(initial);
+  useLeaveGuard(isChanged && !isDone && !options.keepsDraft);
+
   useEffect(() => {
-    if (isDone) goBack();
-  }, [isDone]);
+    isOpen.current = true;
+    return () => void (isOpen.current = false);
+  }, []);
+
+  // After the render that lifts the guard, and never from under a session that a link opened.
+  useEffect(() => {
+    if (isDone && isFocused) goBack();
+  }, [isDone, isFocused]);
+
+  /** A wrong value is flagged as it is typed; an empty field only on Save. */
+  const errors: FormErrors<keyof Values> = {};
+  for (const name of Object.keys(values) as (keyof Values)[]) {
+    if (wasSubmitted || values[name] !== '') errors[name] = reading.errors[name];
+  }
+
+  async function submit(save: Save<Result>) {
+    setSubmitted(true);
+    if (reading.value === undefined || isSaving || isDone) return;
+    setSaving(true);
+    setRefusal((await save(reading.value, () => isOpen.current)) ?? null);
+    setSaving(false);
+  }
 
   return {
     values,
-    wasSubmitted,
-    noteSubmitted: () => setSubmitted(true),
+    errors,
+    /** Undefined while any field is wrong. */
+    result: reading.value,
+    isChanged,
+    isSaving,
+    isDone,
+    /** To be said beside Save, because the field may have scrolled out of view. */
+    problem: wasSubmitted && reading.value === undefined ? CHECK_FIELDS : refusal,
+    submit,
     leave: () => setDone(true),
-    setter:
-      <Name extends keyof Values>(name: Name) =>
-      (value: Values[Name]) =>
-        setValues((previous) => ({ ...previous, [name]: value })),
+
+    /** For a form that stays on screen after it is saved. */
+    startOver(saved: Values) {
+      setInitial(saved);
+      setValues(saved);
+      setSubmitted(false);
+    },
+
+    setter<Name extends keyof Values>(name: Name) {
+      return (value: Values[Name]) => {
+        setValues((previous) => ({ ...previous, [name]: value }));
+        setRefusal(null);
+      };
+    },
   };
 }
