@@ -8,6 +8,16 @@ export { expect };
 export const NOW = new Date(2027, 2, 16, 18, 30);
 export const TODAY = '2027-03-16';
 
+/** In the page: times each tap as a person's, however fast or slow the machine is. */
+function paceTaps(msBetweenTaps) {
+  let atMs = 0;
+  const stamp = (click) => {
+    atMs += click.detail > 1 ? 200 : msBetweenTaps;
+    Object.defineProperty(click, 'timeStamp', { value: atMs });
+  };
+  window.addEventListener('click', stamp, { capture: true });
+}
+
 /** Every test runs against the production build, and fails on any uncaught error in the page. */
 export const test = base.extend({
   server: [
@@ -20,7 +30,9 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
   baseURL: ({ server }, provide) => provide(server.url),
-  page: async ({ page }, provide) => {
+  msBetweenTaps: [1000, { option: true }],
+  page: async ({ page, msBetweenTaps }, provide) => {
+    await page.addInitScript(paceTaps, msBetweenTaps);
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.message));
     await page.addInitScript(() => {

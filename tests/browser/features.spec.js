@@ -229,3 +229,35 @@ test('a screen that throws offers a way back', async ({ page }) => {
   await button(page, 'Back to Home').click();
   await expect(page.getByTestId('home-minutes')).toHaveText('5');
 });
+
+test('a backup downloads, and restores from a renamed copy with a byte-order mark', async ({
+  page,
+}) => {
+  const text = 'Ruhe, спокойно, 深呼吸';
+  await open(
+    page,
+    { sessions: [sessionOn(TODAY, 300)], journal: [entryOn(TODAY, text)] },
+    '/settings',
+  );
+  const download = page.waitForEvent('download');
+  await page.getByTestId('backup-export').click();
+  expect((await download).suggestedFilename()).toBe(`box-breath-backup-${TODAY}.json`);
+  const file = readFileSync(await (await download).path(), 'utf8');
+
+  await open(page, {}, '/settings');
+  const choose = async (content) => {
+    const chooser = page.waitForEvent('filechooser');
+    await page.getByTestId('backup-import').click();
+    await (
+      await chooser
+    ).setFiles({ name: 'copy.txt', mimeType: 'text/plain', buffer: Buffer.from(content) });
+  };
+  await choose(file.slice(0, -30));
+  await expect(shown(page, /cut off/)).toBeVisible();
+  await choose(`\ufeff${file.replaceAll('\n', '\r\n')}`);
+  await expect(shown(page, /It adds 1 badge, 1 session and 1 journal entry/)).toBeVisible();
+  await page.getByTestId('backup-confirm').click();
+  await expect(shown(page, 'The backup is restored.')).toBeVisible();
+  await page.goto('/journal');
+  await expect(shown(page, text)).toBeVisible();
+});

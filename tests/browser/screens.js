@@ -131,7 +131,7 @@ export const SCREENS = {
     await shown(page, 'was damaged').waitFor();
   },
   'newer-format': async (page) => {
-    await openWith(page, { 'boxbreath:settings:0': '{"v":2}' });
+    await openWith(page, { 'boxbreath:settings:0': '{"v":3}' });
     await shown(page, 'Please update').waitFor();
   },
 };

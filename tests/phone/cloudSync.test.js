@@ -33,7 +33,7 @@ async function twoDevices() {
 }
 
 const contentOf = (app) =>
-  app.SYNCED.map((table) =>
+  app.SYNCED_COLLECTIONS.map((table) =>
     table
       .all()
       .map(sharedPart)
@@ -59,7 +59,7 @@ test('two devices converge on the latest edit, after any order of edits, deletes
   await fc.assert(
     fc.asyncProperty(steps, async (script) => {
       for (const app of devices) await app.deleteAllData();
-      for (const app of devices) await act(() => app.settings.change({ cloudSyncOn: true }));
+      for (const app of devices) await act(() => app.changeSettings({ cloudSyncOn: true }));
       const latest = new Map();
       for (const { device, action, id, value, clockMs } of script) {
         const app = devices[device];
@@ -68,7 +68,7 @@ test('two devices converge on the latest edit, after any order of edits, deletes
         if (action === 'delete') void app.journal.remove(id);
         const row = app.journal.rowWithId(id);
         if (row && (!latest.has(id) || supersedes(row, latest.get(id)))) latest.set(id, row);
-        if (action === 'goal') void app.goal.change({ dailyMinutes: value });
+        if (action === 'goal') void app.changeGoal(value);
         if (action === 'reset') await global.cloud.clear();
         await (action.endsWith('line') ? app.connect(action === 'online') : pass(0));
       }

@@ -15,7 +15,7 @@ test('format 1 opens whole', async () => {
     { day: '2027-03-15', durationSec: 180, cycles: 9, calmRating: 4, healthSynced: true },
     { day: '2027-03-16', durationSec: 133, cycles: 7, completed: false },
   ]);
-  expect(app.sessions.use.getState().tombstones).toHaveLength(1);
+  expect(app.sessions.tombstones()).toHaveLength(1);
   expect(app.journal.all()).toMatchObject([
     {
       text: 'Ruhe, "calm", 深呼吸 🙂\nSecond line',
@@ -42,8 +42,28 @@ test('format 1 opens whole', async () => {
   expect(app.settings.get()).toMatchObject({
     proUnlocked: true,
     gameOn: true,
-    phaseTonesOn: true,
+    cueSound: 'tones',
     musicVolume: 0.75,
     healthSyncOn: true,
   });
+});
+
+test('format 1 is opened without a write of its own, and no key is set aside', async () => {
+  phone.disk = new Map(Object.entries(formatOne));
+  phone.beforeWrite = () => 'die';
+  const app = await launch();
+  expect(app.settings.get()).toMatchObject({ proUnlocked: true, cueSound: 'tones' });
+  expect(app.useStorage.getState().hasSetAside).toBe(false);
+});
+
+test('a field that a stored record lacks takes its default', async () => {
+  const record = { id: 'settings', updatedAt: '2027-01-01T00:00:00.000Z', proUnlocked: true };
+  phone.disk.set('boxbreath:settings:0', JSON.stringify({ v: 2, records: [record] }));
+  const app = await launch();
+  expect(app.settings.get()).toMatchObject({
+    proUnlocked: true,
+    hapticsOn: true,
+    musicVolume: 0.5,
+  });
+  expect(app.useStorage.getState().damageFound).toBe(false);
 });

@@ -3,12 +3,14 @@ import { sessionOn } from '@/scripts/history';
 import {
   act,
   boot,
+  HOUR,
   IS_IOS,
   launch,
   pass,
   practise,
   setAppState,
   shows,
+  START,
   store,
   stored,
   tap,
@@ -26,7 +28,7 @@ async function withHealthOn() {
   return app;
 }
 
-const deleteLatest = (app) => act(() => app.sessions.remove(app.sessions.all().at(-1).id));
+const deleteLatest = (app) => act(() => app.deleteSession(app.sessions.all().at(-1)));
 
 test('only sessions recorded while it is on are written', async () => {
   const app = await withHealthOn();
@@ -131,3 +133,24 @@ if (IS_IOS) {
     ]);
   });
 }
+
+test('turned on with the clock a year ahead, it still writes once the clock is right', async () => {
+  jest.setSystemTime(START + 365 * 24 * HOUR);
+  const app = await withHealthOn();
+  jest.setSystemTime(START);
+  await practise(app, 60);
+  expect(phone.health.samples.size).toBe(1);
+});
+
+test('killed while a session is being deleted, the session and its sample stay together', async () => {
+  const app = await withHealthOn();
+  await practise(app, 60);
+  phone.beforeWrite = () => 'die';
+  await deleteLatest(app);
+  phone.beforeWrite = () => {};
+  expect((await boot()).sessions.all().at(-1)).toMatchObject({
+    durationSec: 60,
+    healthSynced: true,
+  });
+  expect(phone.health.samples.size).toBe(1);
+});

@@ -15,7 +15,7 @@ test('the local health sink holds one sample for each session', async () => {
   await act(() => app.switchHealthSync(true));
   await practise(app, 120);
   expect([...samples.values()].map(({ start, end }) => end - start)).toEqual([120_000]);
-  await act(() => app.sessions.remove(app.sessions.all()[0].id));
+  await act(() => app.deleteSession(app.sessions.all()[0]));
   expect(samples.size).toBe(0);
 });
 

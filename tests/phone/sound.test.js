@@ -26,7 +26,7 @@ import {
   unplugHeadphones,
 } from '../support/phone/audio';
 
-const TONES = { settings: { phaseTonesOn: true } };
+const TONES = { settings: { cueSound: 'tones' } };
 const NO_MUSIC = { patterns: [{ ...CLASSIC, trackId: null }] };
 const MUSIC = expect.stringMatching(/^still-water/);
 
@@ -140,7 +140,7 @@ test('leaving the app during the fade leaves nothing playing', async () => {
 
 test('with tones and settling in, the first cue waits three seconds and a chime ends it', async () => {
   await running({
-    settings: { phaseTonesOn: true, settleInOn: true },
+    settings: { cueSound: 'tones', settleInOn: true },
     patterns: [{ ...CLASSIC, endMode: 'cycles', endValue: 2, trackId: null }],
   });
   await pass(2999);

@@ -62,17 +62,17 @@ test('it updates once for each change that it shows, and for no other', async ()
 
   expect(await updatesAfter(() => practise(app, 60))).toBe(1);
   expect(shown()).toEqual(showing('7'));
-  expect(await updatesAfter(() => app.goal.change({ dailyMinutes: 7 }))).toBe(1);
+  expect(await updatesAfter(() => app.changeGoal(7))).toBe(1);
   expect(shown()).toEqual(showing('of 7 min', '1-day streak'));
   expect(await updatesAfter(() => app.sessions.remove(THREE_DAYS[2].id))).toBe(1);
   expect(shown()).toEqual(showing('1', '0-day streak'));
 
   const own = { ...CLASSIC, id: 'own', name: 'Own', isBuiltIn: false, endValue: 9 };
   expect(await updatesAfter(() => app.patterns.save(own))).toBe(0);
-  expect(await updatesAfter(() => app.settings.change({ defaultPatternId: 'own' }))).toBe(1);
+  expect(await updatesAfter(() => app.changeSettings({ defaultPatternId: 'own' }))).toBe(1);
   expect(shown()).toEqual(showing('Own', 'Start · 9 min'));
 
-  expect(await updatesAfter(() => app.sessions.edit(THREE_DAYS[0].id, { calmRating: 3 }))).toBe(0);
+  expect(await updatesAfter(() => app.rateSession(THREE_DAYS[0].id, 3))).toBe(0);
   expect(await updatesAfter(() => app.saveEntry(entryOn(TODAY, 'Private words')))).toBe(0);
   expect(await updatesAfter(() => setAppState('active'))).toBe(0);
   expect(phone.disk.get('boxbreath:widget')).not.toContain('Private');

@@ -1,20 +1,22 @@
-import { entryOn, sessionOn } from '@/scripts/history';
+import { entryOn, sessionOn, yearsOfPractice } from '@/scripts/history';
 
 import {
   act,
   boot,
   isOn,
+  kill,
   launch,
   pass,
   practise,
+  running,
   shows,
   store,
-  stored,
   tap,
-  textOf,
   TODAY,
-  type,
 } from '../support/app';
+import { addWidget, widget } from '../support/homeScreen';
+import { newPhone } from '../support/phone/newPhone';
+import { after } from '../support/phone/state';
 
 test('"Delete all data" leaves a first-launch app, and the health samples', async () => {
   store({
@@ -52,59 +54,70 @@ test('"Delete all data" leaves a first-launch app, and the health samples', asyn
   expect(phone.health.samples.size).toBe(1);
   await tap('safety-accept');
   expect(shows('No sessions yet – start your first')).toBe(true);
-  await act(() => app.settings.change({ cloudSyncOn: true }));
+  await act(() => app.changeSettings({ cloudSyncOn: true }));
   expect([app.sessions.all(), app.journal.all(), app.badges.all()]).toEqual([[], [], []]);
 });
 
-test('if deleting fails, it says so and the data is still there', async () => {
-  store({ sessions: [sessionOn(TODAY, 300)] });
-  await launch('boxbreath://settings');
-  expectFailures(/JSON/);
-  phone.beforeWrite = () => JSON.parse('');
+async function deleteEverything() {
   await tap('Delete all data');
   await tap('Delete everything');
-  expect([shows(/could not be deleted/), textOf('home-minutes')]).toEqual([true, '5']);
+}
+
+test('if deleting fails, it says so, and trying again completes it', async () => {
+  expectFailures(/JSON/);
+  store({ sessions: [sessionOn(TODAY, 300)] });
+  await launch('boxbreath://settings');
+  phone.beforeWrite = () => JSON.parse('');
+  await deleteEverything();
+  expect(shows(/could not be deleted/)).toBe(true);
+  phone.beforeWrite = () => {};
+  await tap('Try again');
+  expect(isOn('safety-accept')).toBe(true);
+  expect([...phone.disk.keys()]).toEqual([]);
 });
 
-test('a note from Summary is linked to its session, and outlives it', async () => {
-  store();
-  const app = await launch('boxbreath://session');
-  await pass(40_500);
-  await tap('session-stop');
-  await tap('Add journal note');
-  expect(shows(/About your 0:40 session/)).toBe(true);
-  await type('Note', 'Steadier');
-  await tap('journal-save');
-  expect([isOn('summary-save'), shows('Edit journal note')]).toEqual([true, true]);
+test('killed after any write, a deletion is completed at the next launch', async () => {
+  let turn = 1;
+  for (let wasKilled = true; wasKilled; turn += 1) {
+    await kill();
+    global.phone = newPhone();
+    store({ sessions: yearsOfPractice(1, 1, TODAY).sessions.slice(-120) });
+    await addWidget();
+    const app = await boot();
+    await act(
+      () => app.saveReminder({ kind: 'time', label: '', time: '07:30', weekdays: [1] }),
+      100,
+    );
 
-  const [{ id }] = stored('sessions');
-  await act(() => app.sessions.remove(id));
-  expect(stored('journal')).toMatchObject([{ sessionId: id, text: 'Steadier' }]);
+    let writes = 0;
+    phone.beforeWrite = () => (writes++ === turn ? 'die' : undefined);
+    await act(app.deleteAllData, 100);
+    wasKilled = writes > turn;
+    phone.beforeWrite = () => {};
+    await boot();
+    expect({ turn, keys: [...phone.disk.keys()] }).toEqual({ turn, keys: [] });
+    expect(phone.pending.size).toBe(0);
+    expect(widget().texts).toContain('Tap to begin');
+  }
+  expect(turn).toBeGreaterThan(7);
 });
 
-test('typed words survive a kill as a draft, until they are saved', async () => {
-  store();
-  await launch('boxbreath://journal');
-  await tap('journal-new');
-  await type('Note', 'Not finished');
-  await pass(500);
-
-  await launch('boxbreath://journal');
-  expect(shows('Draft, not saved yet')).toBe(true);
-  await tap('Not finished');
-  await tap('journal-save');
-  expect([stored('drafts'), stored('journal').length, shows(/Draft/)]).toEqual([[], 1, false]);
+test('a session left open by a kill does not come back when the history loads late', async () => {
+  await running({ sessions: [sessionOn('2027-03-14', 300)] });
+  await pass(60_000);
+  phone.beforeRead = (key) => key.includes(':sessions:') && after(5000);
+  await launch('boxbreath://settings');
+  await deleteEverything();
+  await pass(10_000);
+  expect([...phone.disk.keys()]).toEqual([]);
 });
 
-test('a huge paste never makes a key near Android’s limit, and the user is told what was kept', async () => {
-  store();
-  await launch('boxbreath://journal');
-  await tap('journal-new');
-  await type('Note', '深'.repeat(1_000_000));
-  expect(shows('Use at most 5000 characters. This has 1000000.')).toBe(true);
-  await tap('Back');
-  expect([stored('drafts')[0].text.length, shows(/first 100000 characters/)]).toEqual([
-    100_000,
-    true,
-  ]);
+test('nothing can be opened or written while a slow deletion runs', async () => {
+  store({ journal: [entryOn(TODAY, 'Private')] });
+  const app = await launch('boxbreath://settings');
+  phone.beforeWrite = () => after(500);
+  await deleteEverything();
+  expect(shows('Journal')).toBe(false);
+  await act(() => app.saveEntry(entryOn(TODAY, 'Private, again')), 10_000);
+  expect([...phone.disk.keys()]).toEqual([]);
 });

@@ -45,7 +45,7 @@ test('the export is oldest first, in local time, with the words as written', () 
     entryOn('2027-03-15', '=1+1 <b>深呼吸</b> 🙂\nsecond line', { sessionId: session.id }),
     entryOn('2027-03-14', 'Früher', { mood: 'tired', stress: 5, sessionId: 'deleted' }),
   ];
-  expect(journalText(entries, (id) => (id === session.id ? session : undefined))).toBe(
+  expect(journalText(entries, [], (id) => (id === session.id ? session : undefined))).toBe(
     [
       'Box Breath journal',
       '',

@@ -5,7 +5,7 @@ import { coordinatesText, readCoordinates } from '@/lib/reminders/coordinates';
 import { readTime } from '@/lib/reminders/time';
 import { LIMITS } from '@/types/limits';
 import { routeOfLink } from '@/utils/links';
-import { readLine, readNumber, readText } from '@/utils/typed';
+import { readLine, readNumber, readText } from '@/utils/input';
 
 describe('numbers', () => {
   test.each(['1.5', '1,5', ' 1,50 ', '+1.5', '１．５', '١٫٥', '۱٫۵', '१.५', '\u200f1,5\u00a0'])(

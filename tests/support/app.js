@@ -47,7 +47,7 @@ export async function kill() {
   phone.listeners.clear();
   phone.root = null;
   phone.isAlive = false;
-  await ui?.cleanup();
+  await ui?.cleanupAsync();
   ui = null;
   resetTimers();
 }
@@ -73,7 +73,9 @@ export async function newProcess() {
   require('@/background');
 }
 
-const STORE_FILES = readdirSync('stores').filter((name) => name.endsWith('.ts'));
+const STORE_FILES = readdirSync('stores', { recursive: true }).filter((name) =>
+  name.endsWith('.ts'),
+);
 
 /** Everything that the files in stores/ export. */
 const storesOfThisRun = () =>
@@ -118,11 +120,27 @@ export const textOf = (testID) => [ui.screen.getByTestId(testID).props.children]
 export const shows = (text) => ui.screen.queryAllByText(text).length > 0;
 export const isOn = (testID) => ui.screen.queryByTestId(testID) !== null;
 
-/** Taps the control with this testID, accessible name or text. */
-export async function tap(name) {
+function controlNamed(name) {
   const { queryByTestId, queryByLabelText, getByText } = ui.screen;
-  const control = queryByTestId(name) ?? queryByLabelText(name) ?? getByText(name);
+  return queryByTestId(name) ?? queryByLabelText(name) ?? getByText(name);
+}
+
+/** Presses the control with this testID, accessible name or text. */
+export async function tap(name) {
+  const control = controlNamed(name);
   await act(() => ui.fireEvent.press(control));
+}
+
+/** As `tap`, by a finger at a place: a view above the control may capture the touch first. */
+export async function touch(name, place) {
+  const event = { nativeEvent: { ...place, timestamp: performance.now() } };
+  const above = [];
+  for (let view = controlNamed(name); view; view = view.parent) {
+    if (typeof view.type === 'string') above.unshift(view.props);
+  }
+  const isCaptured = above.some((props) => props.onStartShouldSetResponderCapture?.(event));
+  if (!isCaptured) await tap(name);
+  above.forEach((props) => props.onTouchEnd?.(event));
 }
 
 export const fire = (element, ...event) => act(() => ui.fireEvent(element, ...event));
@@ -148,7 +166,7 @@ export async function recreateActivity(link = phone.taskLink) {
   phone.hasActivity = false;
   await setAppState('background');
   await act(() => emit('hostDestroy'));
-  await ui.cleanup();
+  await ui.cleanupAsync();
   phone.hasActivity = true;
   phone.taskLink = link;
   noteLink(link);

@@ -5,6 +5,7 @@ import { newPhone } from './newPhone';
 
 jest.mock('@react-native-async-storage/async-storage', () => require('./storage').asyncStorage());
 jest.mock('expo-file-system', () => require('./storage').fileSystem());
+jest.mock('expo-document-picker', () => require('./storage').documentPicker());
 jest.mock('expo-notifications', () => require('./reminders').notifications());
 jest.mock('expo-location', () => require('./reminders').location());
 jest.mock('expo-task-manager', () => require('./reminders').taskManager());

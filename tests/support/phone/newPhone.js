@@ -49,6 +49,8 @@ export const newPhone = () => ({
   },
   files: new Map(),
   shared: [],
+  /** What the user picks, as text or bytes. Null cancels. */
+  pickedFile: null,
   isLandscape: false,
   alarms: newAlarms(),
   widget: { timeline: null, placed: [], drawn: new Map(), updates: 0, broken: false },

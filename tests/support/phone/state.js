@@ -16,3 +16,5 @@ export function ask(permission) {
 }
 
 export const never = () => new Promise(() => {});
+
+export const after = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
