@@ -1,50 +1,70 @@
-import type { Moment } from './timeline';
+import { momentAt, type Moment, type Timeline } from './timeline';
 
-/** How full the lungs are, from 0 to 1. It eases in and out, as a breath does. */
-export function fullnessAt({ phase, progress }: Moment): number {
-  'worklet';
+/** The square, as shares of the picture that holds it, measured from the picture's middle. */
+export const HALF_SIDE = 0.39;
+export const CORNER_RADIUS = 0.12;
+const HALF_STRAIGHT = HALF_SIDE - CORNER_RADIUS;
+const SIDE_LENGTH = 2 * HALF_STRAIGHT + (Math.PI / 2) * CORNER_RADIUS;
+
+/** Enough that straight lines between them pass for the corners and the easing. */
+const POSES_PER_SIDE = 24;
+
+/** All that is drawn at one instant. */
+export interface Pose {
+  /** How full the lungs are, from 0 to 1. */
+  fullness: number;
+  /** Where the dot is, with y downwards. */
+  x: number;
+  y: number;
+  /** Which way it is going, in degrees clockwise from up. */
+  heading: number;
+}
+
+/** It eases in and out, as a breath does. */
+function fullnessAt({ phase, progress }: Moment): number {
   const eased = (1 - Math.cos(Math.PI * progress)) / 2;
   if (phase === 'inhale') return eased;
   if (phase === 'exhale') return 1 - eased;
   return phase === 'hold1' ? 1 : 0;
 }
 
-export function sideLength(half: number, radius: number): number {
-  'worklet';
-  return 2 * (half - radius) + (Math.PI / 2) * radius;
-}
-
-/**
- * A point on a rounded square about the origin, with y downwards. Lap 0 is the middle of the
- * bottom-left corner; from there it goes up, clockwise, at an even speed.
- */
-export function pointOnSquare(lap: number, half: number, radius: number) {
-  'worklet';
+/** Lap 0 is the middle of the bottom-left corner. From there the dot goes up, at an even speed. */
+function dotAt(lap: number) {
   const side = Math.floor(lap * 4);
-  const straightHalf = half - radius;
   // Work on the left side, measuring upwards from its middle, then turn the result into place.
-  const along = (lap * 4 - side - 0.5) * sideLength(half, radius);
-  const bend = Math.max(0, Math.abs(along) - straightHalf) / radius;
-  const x = -straightHalf - radius * Math.cos(bend);
-  const y = -Math.sign(along) * (Math.min(Math.abs(along), straightHalf) + radius * Math.sin(bend));
+  const along = (lap * 4 - side - 0.5) * SIDE_LENGTH;
+  const straight = Math.min(Math.abs(along), HALF_STRAIGHT);
+  const bend = (Math.abs(along) - straight) / CORNER_RADIUS;
+  const x = -HALF_STRAIGHT - CORNER_RADIUS * Math.cos(bend);
+  const y = -Math.sign(along) * (straight + CORNER_RADIUS * Math.sin(bend));
   const turn = (side * Math.PI) / 2;
   return {
     x: x * Math.cos(turn) - y * Math.sin(turn),
     y: x * Math.sin(turn) + y * Math.cos(turn),
+    heading: ((turn + Math.sign(along) * bend) * 180) / Math.PI,
   };
 }
 
-/** The same square as SVG path data, starting at lap 0. */
-export function squarePath(half: number, radius: number): string {
-  const start = pointOnSquare(0, half, radius);
-  const straight = half - radius;
-  const arcTo = (x: number, y: number) => `A${radius} ${radius} 0 0 1 ${x} ${y}`;
-  return [
-    `M${start.x} ${start.y}`,
-    `${arcTo(-half, straight)} V${-straight}`,
-    `${arcTo(-straight, -half)} H${straight}`,
-    `${arcTo(half, -straight)} V${straight}`,
-    `${arcTo(straight, half)} H${-straight}`,
-    `${arcTo(start.x, start.y)} Z`,
-  ].join(' ');
+export const poseAt = (moment: Moment): Pose => ({
+  fullness: fullnessAt(moment),
+  ...dotAt(moment.lap),
+});
+
+/** One cycle, as poses to move between. `at` goes from 0 to 1. */
+export function posesOfCycle(timeline: Timeline): { at: number; pose: Pose }[] {
+  const oneCycle = { ...timeline, cycles: 1, totalMs: timeline.cycleMs };
+  const times = timeline.spans.flatMap(({ startMs, durationMs, sides }) => {
+    const count = sides * POSES_PER_SIDE;
+    return Array.from({ length: count }, (_, index) => startMs + (durationMs * index) / count);
+  });
+  return [...times, timeline.cycleMs].map((ms) => ({
+    at: ms / timeline.cycleMs,
+    pose: poseAt(momentAt(oneCycle, ms)),
+  }));
+}
+
+/** How long the dot takes to go that far from its start. */
+export function msToTravel({ spans }: Timeline, distance: number): number {
+  const { durationMs, sides } = spans[0]!;
+  return (durationMs * distance) / (sides * SIDE_LENGTH);
 }

@@ -61,9 +61,8 @@ export function timelineOf(pattern: Rhythm & Pick<Pattern, 'endMode' | 'endValue
   return { spans, countMs, cycleMs, cycles, totalMs: cycles * cycleMs };
 }
 
-/** Everything a session shows or signals, from the time practised. It also runs on the UI thread. */
+/** Everything a session shows or signals, from the time practised. */
 export function momentAt(timeline: Timeline, practisedMs: number): Moment {
-  'worklet';
   const { spans, countMs, cycleMs, cycles, totalMs } = timeline;
   const atMs = Math.min(Math.max(practisedMs, 0), totalMs);
   const cyclesDone = Math.min(Math.floor(atMs / cycleMs), cycles - 1);

@@ -1,20 +1,22 @@
 // Draws the icon, the splash mark and their variants into assets/images.
 import { chromium } from '@playwright/test';
 
-import { pointOnSquare, squarePath } from '@/lib/breathing/square';
 import { PALETTES } from '@/lib/theme/palette';
 
 import { launchOptions } from '../chromium.mjs';
 
 const { accent, primary, onPrimary } = PALETTES.light;
 
+const square = (half: number, radius: number) =>
+  `x="${-half}" y="${-half}" width="${2 * half}" height="${2 * half}" rx="${radius}"`;
+
 /** The session's square, with its dot part-way along the hold. */
 function mark(color: string, scale: number) {
-  const dot = pointOnSquare(0.43, 28, 11);
+  const dot = { x: 11.3, y: -28 };
   return `<g transform="scale(${scale})">
     <mask id="gap"><rect x="-50" y="-50" width="100" height="100" fill="#fff"/><circle cx="${dot.x}" cy="${dot.y}" r="11.5"/></mask>
-    <path d="${squarePath(28, 11)}" fill="none" stroke="${color}" stroke-width="5" mask="url(#gap)"/>
-    <path d="${squarePath(14, 6)}" fill="${color}" opacity="0.35"/>
+    <rect ${square(28, 11)} fill="none" stroke="${color}" stroke-width="5" mask="url(#gap)"/>
+    <rect ${square(14, 6)} fill="${color}" opacity="0.35"/>
     <circle cx="${dot.x}" cy="${dot.y}" r="7.5" fill="${color}"/></g>`;
 }
 

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { CLASSIC } from '@/lib/breathing/patterns';
-import { fullnessAt, pointOnSquare, sideLength } from '@/lib/breathing/square';
+import { HALF_SIDE, poseAt, posesOfCycle } from '@/lib/breathing/square';
 import { momentAt, timelineOf } from '@/lib/breathing/timeline';
 
 import { anyPattern } from '../support/arbitraries';
@@ -44,12 +44,14 @@ test('12-0-12-0 ends after an exhale', () => {
 
 test('the dot climbs the left side to inhale and goes on clockwise', () => {
   const timeline = timelineOf(CLASSIC);
-  const middles = [2000, 6000, 10_000, 14_000].map((ms) => {
-    const { x, y } = pointOnSquare(momentAt(timeline, ms).lap, 10, 2);
-    return [Math.round(x) + 0, Math.round(y) + 0];
-  });
-  // prettier-ignore
-  expect(middles).toEqual([[-10, 0], [0, -10], [10, 0], [0, 10]]);
+  const middles = [2000, 6000, 10_000, 14_000].map((ms) => poseAt(momentAt(timeline, ms)));
+  const at = (x, y, heading) => ({ x: expect.closeTo(x), y: expect.closeTo(y), heading });
+  expect(middles).toMatchObject([
+    at(-HALF_SIDE, 0, 0),
+    at(0, -HALF_SIDE, 90),
+    at(HALF_SIDE, 0, 180),
+    at(0, HALF_SIDE, 270),
+  ]);
 });
 
 test('minutes mode ends at the first cycle boundary at or after the time', () => {
@@ -65,15 +67,32 @@ test('minutes mode ends at the first cycle boundary at or after the time', () =>
 
 test('neither the dot nor the square jumps between phases, skipped ones included', () => {
   // The fastest dot covers two sides in 500 ms.
-  const mostPerMs = (2 * sideLength(40, 12)) / 500 + 1e-9;
+  const mostPerMs = (4 * HALF_SIDE) / 500;
   fc.assert(
     fc.property(anyPattern, (pattern) => {
       const timeline = timelineOf(pattern);
       for (const { startMs, durationMs } of timeline.spans) {
         const [before, after] = [-1, 0].map((by) => momentAt(timeline, startMs + durationMs + by));
-        const [from, to] = [before, after].map(({ lap }) => pointOnSquare(lap, 40, 12));
+        const [from, to] = [before, after].map(poseAt);
         expect(Math.hypot(to.x - from.x, to.y - from.y)).toBeLessThanOrEqual(mostPerMs);
-        expect(fullnessAt(after)).toBeCloseTo(fullnessAt(before), 3);
+        expect(to.fullness).toBeCloseTo(from.fullness, 3);
+      }
+    }),
+  );
+});
+
+test('moving straight between a cycle’s poses stays within a pixel of the true path', () => {
+  fc.assert(
+    fc.property(anyPattern, fc.double({ min: 0, max: 0.9999, noNaN: true }), (pattern, at) => {
+      const timeline = timelineOf(pattern);
+      const poses = posesOfCycle(timeline);
+      const next = poses.findIndex((each) => each.at > at);
+      const [from, to] = [poses[next - 1], poses[next]];
+      const share = (at - from.at) / (to.at - from.at);
+      const truth = poseAt(momentAt(timeline, at * timeline.cycleMs));
+      for (const name of ['x', 'y', 'fullness']) {
+        const drawn = from.pose[name] + share * (to.pose[name] - from.pose[name]);
+        expect(Math.abs(drawn - truth[name])).toBeLessThan(1 / 440);
       }
     }),
   );
