@@ -1,10 +1,7 @@
 import type { Config } from 'tailwindcss';
 import plugin from 'tailwindcss/plugin';
 
-import { PALETTES, type Palette } from './lib/theme/palette';
-
-const variablesOf = (palette: Palette) =>
-  Object.fromEntries(Object.entries(palette).map(([token, color]) => [`--${token}`, color]));
+import { cssVariablesOf, PALETTES } from './lib/theme/palette';
 
 // In pixels, so that large text grows the words and not the gaps, in a browser as on a phone.
 const SPACING_STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 7, 8, 9, 11, 12, 14, 16, 20, 24, 40];
@@ -29,8 +26,8 @@ export default {
   plugins: [
     plugin(({ addBase }) =>
       addBase({
-        ':root': variablesOf(PALETTES.light),
-        '@media (prefers-color-scheme: dark)': { ':root': variablesOf(PALETTES.dark) },
+        ':root': cssVariablesOf(PALETTES.light),
+        '@media (prefers-color-scheme: dark)': { ':root': cssVariablesOf(PALETTES.dark) },
       }),
     ),
   ],

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 
 import { dayEndMs, dayOf } from '@/lib/practice/days';
 import { watchConnection } from '@/lib/services/connectivity';
+import { watchScreenReader } from '@/lib/services/screenReader';
 import { refreshTimeZone } from '@/utils/timeZone';
 
 const CALENDAR_CHECK_MS = 60_000;
@@ -22,6 +23,7 @@ export const useDevice = create(() => ({
   /** Counts the times that the app has come to the front. */
   visits: 0,
   online: true,
+  hasScreenReader: false,
 }));
 
 let calendarTimer: ReturnType<typeof setTimeout> | undefined;
@@ -49,4 +51,5 @@ export function watchDevice() {
     AppState.addEventListener('focus', () => setInFront(isInFront(AppState.currentState)));
   }
   watchConnection((online) => useDevice.setState({ online }));
+  watchScreenReader((hasScreenReader) => useDevice.setState({ hasScreenReader }));
 }

@@ -10,8 +10,9 @@ import {
   type SessionStart,
 } from '@/lib/practice/record';
 import { deviceClock } from '@/lib/services/clock';
-import type { Pattern, Session } from '@/types/records';
+import type { Pattern, Session, TrackId } from '@/types/records';
 
+import { dismissNotice } from './noticeStore';
 import { defaultPattern } from './patternStore';
 import { checkpoints, recordSession } from './sessionStore';
 import { settings } from './settingsStore';
@@ -27,8 +28,7 @@ export interface LiveSession {
   elapsedMs: number;
   moment: Moment;
   /** How many phase cues have fallen due. */
-  cues: number;
-  musicOn: boolean;
+  cueCount: number;
 }
 
 export interface Outcome {
@@ -45,7 +45,7 @@ export const isRunning = (live: LiveSession | null) => live?.status === 'running
 
 /** Whether a phase's cue has fallen due since `before`. */
 export const isNewCue = (live: LiveSession, before: LiveSession | null) =>
-  live.cues > (before?.cues ?? 0);
+  live.cueCount > (before?.cueCount ?? 0);
 
 let runner: Runner | null = null;
 let stoppingUnwell = false;
@@ -54,13 +54,13 @@ function update(changes: (live: LiveSession) => Partial<LiveSession>) {
   useLiveSession.setState(({ live }) => ({ live: live && { ...live, ...changes(live) } }));
 }
 
-/** Readies the default pattern, unless a session is open already. */
-export function openSession() {
+/** Readies the default pattern, unless a session is open. `minutes` is for this session only. */
+export function openSession(minutes?: number) {
   if (runner) return;
-  const pattern = defaultPattern();
+  const saved = defaultPattern();
+  const pattern: Pattern = minutes ? { ...saved, endMode: 'minutes', endValue: minutes } : saved;
   const timeline = timelineOf(pattern);
-  const { settleInOn, musicVolume } = settings.get();
-  const leadInMs = settleInOn ? SETTLE_IN_MS : 0;
+  const leadInMs = settings.get().settleInOn ? SETTLE_IN_MS : 0;
   let started: SessionStart | undefined;
   let lastCheckpoint = { step: -1, elapsedMs: -Infinity };
 
@@ -72,7 +72,7 @@ export function openSession() {
 
   function onTick({ running, elapsedMs, moment, cue }: Tick) {
     const status = running ? 'running' : 'paused';
-    update(({ cues }) => ({ status, elapsedMs, moment, cues: cues + Number(cue) }));
+    update(({ cueCount }) => ({ status, elapsedMs, moment, cueCount: cueCount + (cue ? 1 : 0) }));
     if (elapsedMs < 0) return;
 
     const start = startOfPractice(elapsedMs);
@@ -90,21 +90,18 @@ export function openSession() {
     const session = sessionRecord(startOfPractice(practisedMs), practisedMs);
     runner = null;
     void recordSession(session);
+    // It may have come up since this session opened, as the history loaded.
+    dismissNotice('interrupted');
     useLiveSession.setState({ live: null, outcome: { session, unwell: stoppingUnwell } });
   }
 
+  dismissNotice('interrupted');
   stoppingUnwell = false;
   runner = createRunner({ timeline, clock: deviceClock, leadInMs, onTick, onEnd });
+  const elapsedMs = runner.elapsedMs();
+  const moment = momentAt(timeline, elapsedMs);
   useLiveSession.setState({
-    live: {
-      pattern,
-      timeline,
-      status: 'waiting',
-      elapsedMs: 0 - leadInMs,
-      moment: momentAt(timeline, 0),
-      cues: 0,
-      musicOn: pattern.trackId !== null && musicVolume > 0,
-    },
+    live: { pattern, timeline, status: 'waiting', elapsedMs, moment, cueCount: 0 },
   });
 }
 
@@ -112,7 +109,9 @@ export const runSession = () => runner?.run();
 export const pauseSession = () => runner?.pause();
 export const stopSession = () => runner?.stop();
 export const stopIfAbandoned = () => runner?.stopIfAbandoned();
-export const toggleMusic = () => update(({ musicOn }) => ({ musicOn: !musicOn }));
+
+export const changeLiveTrack = (trackId: TrackId) =>
+  update(({ pattern }) => ({ pattern: { ...pattern, trackId } }));
 
 /** The time practised at this instant, for the animation to start from. */
 export const elapsedNowMs = () => runner?.elapsedMs() ?? 0;

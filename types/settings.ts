@@ -17,9 +17,12 @@ const neverYet = v.optional(v.nullable(instant), null);
 /** The user's choices. They go into a backup. */
 export const PREFERENCES = {
   hapticsOn: onUnlessChanged,
+  musicOn: onUnlessChanged,
+  /** For the music and the cues alike. */
   musicVolume: v.optional(numberIn(LIMITS.volume), DEFAULT_VOLUME),
   cueSound: v.optional(v.picklist(CUE_SOUNDS), 'none'),
   settleInOn: offUnlessChanged,
+  dimOn: offUnlessChanged,
   cloudSyncOn: offUnlessChanged,
   gameOn: offUnlessChanged,
   defaultPatternId: v.optional(requiredText, CLASSIC_ID),
@@ -31,6 +34,7 @@ const DEVICE_STATE = {
   healthSyncOn: offUnlessChanged,
   proUnlocked: offUnlessChanged,
   lastBackupAt: neverYet,
+  wasHabitOffered: offUnlessChanged,
 };
 
 /** Its `updatedAt` tells when a preference last changed. */

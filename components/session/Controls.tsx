@@ -6,39 +6,45 @@ import {
   runSession,
   stopSession,
   stopUnwell,
-  toggleMusic,
   useLiveSession,
 } from '@/stores/liveSessionStore';
+import { useSetting } from '@/stores/settingsStore';
+import { switchSound, useIsSoundOn } from '@/stores/soundStore';
+
+function SpeakerButton() {
+  const isOn = useIsSoundOn();
+  const sounds = useSetting('cueSound') === 'none' ? 'music' : 'music and cues';
+  return (
+    <Button
+      size="icon"
+      variant="outline"
+      className="h-14 w-14"
+      icon={isOn ? 'volume-2' : 'volume-x'}
+      label={`Turn ${sounds} ${isOn ? 'off' : 'on'}`}
+      onPress={() => switchSound(!isOn)}
+    />
+  );
+}
 
 export function Controls() {
-  const paused = useLiveSession(({ live }) => live?.status === 'paused');
-  const musicOn = useLiveSession(({ live }) => live?.musicOn);
+  const isPaused = useLiveSession(({ live }) => live?.status === 'paused');
   return (
     <View className="items-center gap-3">
       <View className="flex-row items-center gap-7">
+        <SpeakerButton />
         <Button
           size="icon"
-          variant="outline"
-          className="h-14 w-14"
-          icon={musicOn ? 'volume-2' : 'volume-x'}
-          label={musicOn ? 'Turn music off' : 'Turn music on'}
-          onPress={toggleMusic}
-        />
-        <Button
-          size="icon"
-          variant={paused ? 'primary' : 'outline'}
+          variant={isPaused ? 'primary' : 'outline'}
           className="h-[72px] w-[72px]"
           testID="session-pause"
-          icon={paused ? 'play' : 'pause'}
-          label={paused ? 'Resume' : 'Pause'}
-          onPress={paused ? runSession : pauseSession}
+          icon={isPaused ? 'play' : 'pause'}
+          label={isPaused ? 'Resume' : 'Pause'}
+          onPress={isPaused ? runSession : pauseSession}
         />
         <Button
-          size="icon"
+          size="round"
           variant="outline"
-          className="h-14 w-14"
           testID="session-stop"
-          icon="square"
           label="Stop"
           onPress={stopSession}
         />

@@ -1,39 +1,72 @@
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useLiveSession } from '@/stores/liveSessionStore';
+import { Button } from '@/components/ui/Button';
+import { isRunning, useLiveSession } from '@/stores/liveSessionStore';
+import { changeSettings, useSetting } from '@/stores/settingsStore';
 
-import { BreathingSquare } from './BreathingSquare';
 import { Controls } from './Controls';
-import { PhaseReadout, TimeReadout } from './Readouts';
+import { Dimmable } from './Dimmable';
+import { SoundPanel } from './SoundPanel';
+import { Stage } from './Stage';
+import { TimeReadout } from './TimeReadout';
+import { useResting } from './useResting';
 import { useSessionLifecycle } from './useSessionLifecycle';
-
-const LARGEST_SQUARE = 440;
+import { Veil } from './Veil';
 
 export function SessionScreen() {
   useSessionLifecycle();
-  const timeline = useLiveSession(({ live }) => live?.timeline);
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
-  // The square takes what the text and controls leave, so Stop is in view at any text size.
-  const [freeHeight, setFreeHeight] = useState(Infinity);
-  const size = Math.floor(Math.min(width - 16, freeHeight, LARGEST_SQUARE));
+  const isDim = useSetting('dimOn');
+  const running = useLiveSession(({ live }) => isRunning(live));
+  const [showsSound, setShowsSound] = useState(false);
+  const { isResting, wake } = useResting(isDim && running && !showsSound);
+
+  /** It only listens, so the touch still reaches the control under it. */
+  function noteTouch() {
+    if (isDim) wake();
+    return false;
+  }
 
   return (
-    <View
-      className="flex-1 bg-background px-2"
-      style={{ paddingTop: insets.top + 24, paddingBottom: insets.bottom + 12 }}
-    >
-      <TimeReadout />
+    <Dimmable>
       <View
-        className="flex-1 items-center justify-center"
-        onLayout={({ nativeEvent }) => setFreeHeight(nativeEvent.layout.height)}
+        testID="session"
+        className="flex-1 bg-background px-2"
+        style={{ paddingTop: insets.top + 12, paddingBottom: insets.bottom + 12 }}
+        onStartShouldSetResponderCapture={noteTouch}
       >
-        {timeline && <BreathingSquare timeline={timeline} size={size} />}
-        <PhaseReadout squareSize={size} />
+        <View className="w-full max-w-page flex-row items-center self-center">
+          <Button
+            size="icon"
+            variant="quiet"
+            icon={showsSound ? 'x' : 'music'}
+            label="Music and cues"
+            aria-expanded={showsSound}
+            onPress={() => setShowsSound(!showsSound)}
+          />
+          <TimeReadout />
+          <Button
+            size="icon"
+            variant="quiet"
+            role="switch"
+            icon={isDim ? 'sun' : 'moon'}
+            label="Dim"
+            aria-checked={isDim}
+            onPress={() => changeSettings({ dimOn: !isDim })}
+          />
+          <Veil opacity={isResting ? 1 : 0} />
+        </View>
+        <View className="flex-1">
+          {showsSound && <SoundPanel />}
+          <Stage isFaint={isResting} />
+        </View>
+        <View>
+          <Controls />
+          <Veil opacity={isResting ? 0.75 : 0} />
+        </View>
       </View>
-      <Controls />
-    </View>
+    </Dimmable>
   );
 }

@@ -19,8 +19,15 @@ export function useSessionLifecycle() {
   const isOpen = useLiveSession(({ live }) => live !== null);
   const isWaiting = useLiveSession(({ live }) => live?.status === 'waiting');
 
-  useLayoutEffect(openSession, []);
-  useEffect(() => stopSession, []);
+  useLayoutEffect(() => {
+    openSession();
+  }, []);
+
+  useEffect(() => {
+    return function stopWithTheScreen() {
+      stopSession();
+    };
+  }, []);
 
   useEffect(() => {
     if (!isWaiting || !isFocused || !inFront) return;

@@ -1,24 +1,16 @@
 import { router } from 'expo-router';
 
 import { Screen } from '@/components/shell/Screen';
-import { Choice } from '@/components/ui/Choice';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SwitchRow } from '@/components/ui/SwitchRow';
-import { changeSettings, useGoalMinutes, usePro, useSetting } from '@/stores/settingsStore';
+import { useGoalMinutes, usePro } from '@/stores/settingsStore';
 
 import { Connections } from './Connections';
 import { SettingSwitch } from './SettingSwitch';
+import { CueChoice, VolumeChoice } from './SoundChoices';
 import { YourData } from './YourData';
 
-const VOLUMES = [0, 0.25, 0.5, 0.75, 1].map((value) => ({
-  value,
-  label: value === 0 ? 'Off' : `${value * 100}%`,
-}));
-
 export function SettingsScreen() {
-  const volume = useSetting('musicVolume');
-  const cueSound = useSetting('cueSound');
   const goalMinutes = useGoalMinutes();
   const pro = usePro();
   return (
@@ -38,6 +30,7 @@ export function SettingsScreen() {
           detail={pro ? 'Unlocked' : 'Purchase or restore'}
           onPress={() => router.navigate('/unlock')}
         />
+        <Row icon="help-circle" title="How it works" onPress={() => router.navigate('/guide')} />
         <Row icon="shield" title="Safety notice" onPress={() => router.navigate('/safety')} />
       </RowGroup>
       <RowGroup title="During a session">
@@ -46,24 +39,14 @@ export function SettingsScreen() {
           title="Haptics"
           detail="One tap to inhale, two to exhale."
         />
-        <SwitchRow
-          title="Phase tones"
-          detail="A soft tone for each phase, and a chime at the end."
-          on={cueSound === 'tones'}
-          onChange={(on) => changeSettings({ cueSound: on ? 'tones' : 'none' })}
-        />
+        <SettingSwitch name="musicOn" title="Music" detail="The track that the pattern names." />
         <SettingSwitch
           name="settleInOn"
           title="Settle in"
           detail="Three seconds before the first breath, not counted."
         />
-        <Choice
-          label="Music volume"
-          className="p-4"
-          options={VOLUMES}
-          value={volume}
-          onChange={(musicVolume) => changeSettings({ musicVolume })}
-        />
+        <CueChoice className="p-4" hint="A tone or a word for each phase, for eyes closed." />
+        <VolumeChoice className="p-4" hint="For the music and the tones." />
       </RowGroup>
       <Connections />
       <YourData />

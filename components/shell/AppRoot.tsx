@@ -19,6 +19,8 @@ import { useIncomingLinks } from './useIncomingLinks';
 
 function Screens() {
   useIncomingLinks();
+  // A fade would let the light theme's white through.
+  const summaryAnimation = useSetting('dimOn') ? 'none' : 'fade';
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />
@@ -27,7 +29,7 @@ function Screens() {
         name="(practice)/session"
         options={{ animation: 'none', gestureEnabled: false }}
       />
-      <Stack.Screen name="(practice)/summary" options={{ animation: 'fade' }} />
+      <Stack.Screen name="(practice)/summary" options={{ animation: summaryAnimation }} />
     </Stack>
   );
 }

@@ -24,10 +24,13 @@ interface Props {
   overlay?: ReactNode;
   /** The content is a list that scrolls by itself. */
   isList?: boolean;
+  /** Less space between things, for a screen that must fit a small phone. */
+  isCompact?: boolean;
   children: ReactNode;
 }
 
-export function Screen({ title, variant = 'pushed', footer, overlay, isList, children }: Props) {
+export function Screen(props: Props) {
+  const { title, variant = 'pushed', footer, overlay, isList, children, isCompact } = props;
   const insets = useSafeAreaInsets();
   const padding = { paddingTop: insets.top, paddingBottom: variant === 'tab' ? 0 : insets.bottom };
   return (
@@ -58,7 +61,14 @@ export function Screen({ title, variant = 'pushed', footer, overlay, isList, chi
           {isList ? (
             children
           ) : (
-            <PageScroll className={twMerge(PAGE, 'grow gap-5', !!overlay && 'pb-24')}>
+            <PageScroll
+              className={twMerge(
+                PAGE,
+                'grow gap-5',
+                isCompact && 'gap-3 pb-1 pt-3',
+                !!overlay && 'pb-24',
+              )}
+            >
               {children}
             </PageScroll>
           )}

@@ -36,7 +36,8 @@ export type Runner = ReturnType<typeof createRunner>;
 
 /** Drives a timeline from one clock. Each timer aims at an absolute deadline, so none drifts. */
 export function createRunner({ timeline, clock, leadInMs, onTick, onEnd }: RunnerOptions) {
-  let bankedMs = 0 - leadInMs;
+  /** The time practised up to the last pause. Settling in comes before zero. */
+  let bankedMs = leadInMs > 0 ? -leadInMs : 0;
   let runningSince: number | null = null;
   let pausedSince: number | null = null;
   let lastStep = -1;

@@ -19,7 +19,7 @@ export const BACKUP_PROBLEMS = {
     'This file is not UTF-8 text. Choose the backup as the app made it, not a zip or a copy saved in another encoding.',
   journalExport:
     'This is the journal’s text export, which cannot be restored. Choose a file made by Back up.',
-  cutOff: 'This backup is cut off or damaged. Copy or download it again.',
+  cutOff: 'This backup is cut off or has been altered. Copy or download it again.',
   foreign: `This file is not a ${APP_NAME} backup.`,
   newer: `This backup was made by a newer version of ${APP_NAME}. Update the app, then restore it.`,
 };
@@ -52,7 +52,7 @@ function textOf(bytes: Uint8Array): string | null {
 function problemWithText(text: string): keyof typeof BACKUP_PROBLEMS {
   if (text === '') return 'empty';
   if (text.startsWith(JOURNAL_HEADING)) return 'journalExport';
-  return text.startsWith('{') && text.includes(`"${KIND}"`) ? 'cutOff' : 'foreign';
+  return text.includes(`"${KIND}"`) ? 'cutOff' : 'foreign';
 }
 
 /** The file's tables, with their records not yet checked. */

@@ -5,12 +5,16 @@ import {
   reminderSchema,
   sessionSchema,
 } from '@/types/records';
-import { goalSchema, settingsSchema } from '@/types/settings';
+import { DEFAULT_VOLUME, goalSchema, settingsSchema } from '@/types/settings';
 
 import type { Migration } from './format';
 
-const tonesBecomeCueSound: Migration = ({ phaseTonesOn, ...rest }) =>
-  phaseTonesOn === true ? { ...rest, cueSound: 'tones' } : rest;
+/** In format 1 the tones were a switch, and sounded even with the volume off. */
+const tonesBecomeCueSound: Migration = ({ phaseTonesOn, ...rest }) => {
+  if (phaseTonesOn !== true) return rest;
+  const tonesAlone = rest.musicVolume === 0 ? { musicOn: false, musicVolume: DEFAULT_VOLUME } : {};
+  return { ...rest, cueSound: 'tones', ...tonesAlone };
+};
 
 /**
  * What each table holds. A migration stands under the format that brought it in, and turns a

@@ -45,3 +45,22 @@ const dark: Palette = {
 
 /** The one source of colour for Tailwind, navigation, SVG, the icon and the widgets. */
 export const PALETTES: Record<'light' | 'dark', Palette> = { light, dark };
+
+/** For a dark room: true black, and nothing brighter than it must be to be read. */
+export const DIM_PALETTE: Palette = {
+  ...dark,
+  background: '#000000',
+  card: '#000000',
+  foreground: '#a5a5ad',
+  subtle: '#80808a',
+  muted: '#141417',
+  border: '#26262b',
+  accent: '#6a42b5',
+  link: '#8f78c9',
+  primary: '#3a1d73',
+  onPrimary: '#c4c0d0',
+  tint: '#171029',
+};
+
+export const cssVariablesOf = (palette: Palette) =>
+  Object.fromEntries(Object.entries(palette).map(([token, color]) => [`--${token}`, color]));

@@ -1,6 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 
-import { PHASE_LABELS } from '@/lib/breathing/patterns';
+import { CLOSING_WORDS, spokenCue } from '@/lib/breathing/patterns';
 import { pulse } from '@/lib/services/haptics';
 import { keepScreenAwake } from '@/lib/services/keepAwake';
 import { reminderScheduler } from '@/lib/services/reminders';
@@ -25,7 +25,7 @@ function signalPhase(live: LiveSession, before: LiveSession | null) {
   const { phase } = live.moment;
   if (isNewCue(live, before) && settings.get().hapticsOn && live.pattern.haptics) pulse(phase);
   if (stepShown(live) !== null && stepShown(live) !== stepShown(before)) {
-    AccessibilityInfo.announceForAccessibility(PHASE_LABELS[phase]);
+    AccessibilityInfo.announceForAccessibility(spokenCue(live.moment, live.timeline));
   }
 }
 
@@ -33,6 +33,7 @@ function signalPhase(live: LiveSession, before: LiveSession | null) {
 export function connectSessionCues() {
   useLiveSession.subscribe(({ live }, { live: before }) => {
     if (live) signalPhase(live, before);
+    else if (isRunning(before)) AccessibilityInfo.announceForAccessibility(CLOSING_WORDS);
     if (isRunning(live) !== isRunning(before)) keepScreenAwake(isRunning(live));
     reminderScheduler.setQuiet(live !== null);
   });

@@ -1,9 +1,9 @@
 import { Platform } from 'react-native';
 
-import { FREE_TRACK } from '@/lib/breathing/patterns';
+import { CLOSING_WORDS, spokenCue } from '@/lib/breathing/patterns';
 import { musicPlayer } from '@/lib/services/music';
+import { voice } from '@/lib/services/voice';
 import { PHASES } from '@/types/records';
-import { DEFAULT_VOLUME } from '@/types/settings';
 
 import { useDevice } from '../deviceStore';
 import {
@@ -15,50 +15,88 @@ import {
   type Outcome,
 } from '../liveSessionStore';
 import { settings } from '../settingsStore';
+import { soundOf } from '../soundStore';
 
 /** The longer one outlasts the chime. */
 const FADE_MS = { completed: 4000, stopped: 600 };
+/** The closing words follow the chime's first notes. */
+const CLOSING_WORDS_AFTER_MS = 1000;
 
 /** On iOS a loop mixes with other apps' music. On Android it would lower it. */
 const SILENCE_COSTS_NOTHING = Platform.OS === 'ios';
 
-const volume = () => settings.get().musicVolume || DEFAULT_VOLUME;
+let closingTimer: ReturnType<typeof setTimeout> | undefined;
 
-/** Only a playing sound hears of a call, so silence plays when there is no music. */
-function matchLoop(live: LiveSession) {
-  const phaseTonesOn = settings.get().cueSound === 'tones';
-  if (!isRunning(live)) musicPlayer.pause();
-  else if (live.musicOn) musicPlayer.play(live.pattern.trackId ?? FREE_TRACK, volume());
-  else if (phaseTonesOn || SILENCE_COSTS_NOTHING) musicPlayer.play('silence', volume());
+const soundNow = (live: LiveSession) => soundOf(live.pattern, settings.get());
+
+/** A screen reader names each phase already. */
+const maySpeak = (live: LiveSession) =>
+  soundNow(live).cues === 'voice' && !useDevice.getState().hasScreenReader;
+
+function matchSound(live: LiveSession) {
+  const { track, cues, volume, isOn } = soundNow(live);
+  // Only a playing sound hears of a call, so silence plays when there is no music.
+  const needsLoop = isRunning(live) && (isOn || SILENCE_COSTS_NOTHING);
+  if (needsLoop) musicPlayer.play(track ?? 'silence', volume);
   else musicPlayer.pause();
+  if (cues !== 'none') musicPlayer.prepareTones(PHASES, volume);
+  if (isOn) musicPlayer.prepareTones(['chime'], volume);
+}
+
+/** Tones stand in for a voice that is not working. */
+function soundCue(live: LiveSession) {
+  const { cues, volume } = soundNow(live);
+  const needsTone = cues === 'tones' || (maySpeak(live) && !voice.isWorking());
+  if (needsTone) musicPlayer.playTone(live.moment.phase, volume);
+  if (maySpeak(live)) voice.say(spokenCue(live.moment, live.timeline), volume);
+}
+
+function hushVoice() {
+  clearTimeout(closingTimer);
+  voice.hush();
 }
 
 function follow(live: LiveSession, before: LiveSession | null) {
-  const phaseTonesOn = settings.get().cueSound === 'tones';
   const isCue = isNewCue(live, before);
-  if (isCue && phaseTonesOn) musicPlayer.playTone(live.moment.phase, volume());
+  const hasChanged = live.status !== before?.status || live.pattern !== before.pattern;
+  if (hasChanged && !isRunning(live)) hushVoice();
+  if (isCue) soundCue(live);
   // Again at each cue: a browser refuses audio until the first tap, and a phone during a call.
-  if (isCue || live.status !== before?.status || live.musicOn !== before.musicOn) matchLoop(live);
-  if (!before && phaseTonesOn) musicPlayer.prepareTones([...PHASES, 'chime'], volume());
+  if (isCue || hasChanged) matchSound(live);
 }
 
-function finish({ session, unwell }: Outcome) {
-  if (session.completed && settings.get().cueSound === 'tones')
-    musicPlayer.playTone('chime', volume());
-  musicPlayer.stop(unwell ? 0 : FADE_MS[session.completed ? 'completed' : 'stopped']);
+function finish({ session, unwell }: Outcome, ended: LiveSession) {
+  const { volume, isOn } = soundNow(ended);
+  hushVoice();
+  if (session.completed && isOn) musicPlayer.playTone('chime', volume);
+  if (session.completed && maySpeak(ended)) {
+    closingTimer = setTimeout(() => voice.say(CLOSING_WORDS, volume), CLOSING_WORDS_AFTER_MS);
+  }
+  const fadeMs = session.completed ? FADE_MS.completed : FADE_MS.stopped;
+  musicPlayer.stop(unwell ? 0 : fadeMs);
 }
 
-/** Music and tones follow the session, and whatever stops them pauses it. */
+/** Music, tones and the voice follow the session, and whatever stops its sound pauses it. */
 export function connectSessionSound() {
   musicPlayer.onInterrupted(pauseSession);
 
   useLiveSession.subscribe(({ live, outcome }, { live: before }) => {
     if (live) follow(live, before);
-    else if (before && outcome) finish(outcome);
+    else if (before && outcome) finish(outcome, before);
   });
 
-  // Timers stand still in the background, so a fade would never end.
+  settings.subscribe(() => {
+    if (settings.get().cueSound === 'voice') voice.prepare();
+    const { live } = useLiveSession.getState();
+    if (!live) return;
+    matchSound(live);
+    if (!maySpeak(live)) hushVoice();
+  });
+
+  // Timers stand still in the background, so a fade or a preview would never end.
   useDevice.subscribe(({ inFront }) => {
-    if (!inFront && !useLiveSession.getState().live) musicPlayer.stop(0);
+    if (inFront || useLiveSession.getState().live) return;
+    musicPlayer.stop(0);
+    hushVoice();
   });
 }

@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { useLiveSession, type LiveSession } from '@/stores/liveSessionStore';
+import { clockText } from '@/utils/words';
+
+const EVEN_DIGITS = { fontVariant: ['tabular-nums' as const] };
+
+function timeOf({ status, moment }: LiveSession) {
+  const left = `${clockText(Math.ceil(moment.remainingMs / 1000))} left`;
+  return status === 'paused' ? `Paused · ${left}` : left;
+}
+
+const cycleOf = ({ moment, timeline }: LiveSession) =>
+  `Cycle ${moment.cycle} of ${timeline.cycles}`;
+
+export function TimeReadout() {
+  const time = useLiveSession(({ live }) => (live ? timeOf(live) : ''));
+  const cycle = useLiveSession(({ live }) => (live ? cycleOf(live) : ''));
+  return (
+    <View className="flex-1">
+      <Text variant="strong" testID="session-time" className="text-center" style={EVEN_DIGITS}>
+        {time}
+      </Text>
+      <Text variant="subtle" testID="session-cycle" className="text-center" style={EVEN_DIGITS}>
+        {cycle}
+      </Text>
+    </View>
+  );
+}
