@@ -45,6 +45,13 @@ export function readNumber(text: string, { min, max, decimals = 0 }: Range): Rea
   };
 }
 
+/** The typed number one step on, kept in range. From anything but a number, the least. */
+export function steppedNumber(text: string, by: number, { min, max, decimals = 0 }: Range): string {
+  const { value } = readNumber(text, { min: -Infinity, max: Infinity, decimals });
+  const stepped = value === undefined ? min : Math.min(Math.max(value + by, min), max);
+  return String(Number(stepped.toFixed(decimals)));
+}
+
 /** Counts code points, so that an emoji is not counted as two. */
 export const characterCount = (text: string) => [...text].length;
 

@@ -1,1 +1,1 @@
-export { SummaryScreen as default } from '@/components/session/SummaryScreen';
+export { SummaryScreen as default } from '@/components/summary/SummaryScreen';

@@ -6,9 +6,9 @@ import { useComeBackHere } from '@/components/shell/unsavedForms';
 import { useForm } from '@/components/shell/useForm';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { ONE_TO_FIVE } from '@/components/ui/Chips';
 import { Choice } from '@/components/ui/Choice';
 import { Field } from '@/components/ui/Field';
+import { Scale } from '@/components/ui/Scale';
 import { entryFormOf, readEntryForm } from '@/lib/journal/form';
 import { dayText } from '@/lib/practice/days';
 import { discardDraft, saveEntry } from '@/stores/journalStore';
@@ -98,10 +98,9 @@ export function EntryEditor(props: Props) {
         value={values.mood}
         onChange={setter('mood')}
       />
-      <Choice
+      <Scale
         label="Stress level"
-        hint="1 is relaxed, 5 is very stressed."
-        options={ONE_TO_FIVE}
+        ends={['Relaxed', 'Very stressed']}
         value={values.stress}
         onChange={setter('stress')}
       />

@@ -10,16 +10,21 @@ import { Button } from '@/components/ui/Button';
 import { Choice } from '@/components/ui/Choice';
 import { Field } from '@/components/ui/Field';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { Stepper } from '@/components/ui/Stepper';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { useLock } from '@/components/unlock/useLock';
 import { copyName, patternFormOf, previewText, readPatternForm } from '@/lib/breathing/patternForm';
-import { countsText, PHASE_LABELS, TRACK_NAMES } from '@/lib/breathing/patterns';
+import { countsText, PHASE_LABELS } from '@/lib/breathing/patterns';
 import { OWN_PATTERN, withClassic } from '@/lib/practice/unlock';
 import { newPattern, patterns } from '@/stores/patternStore';
 import { askUser } from '@/stores/questionStore';
-import { END_MODES, PHASES, TRACK_IDS, type Pattern } from '@/types/records';
+import { changeSettings } from '@/stores/settingsStore';
+import { LIMITS } from '@/types/limits';
+import { END_MODES, PHASES, type Pattern } from '@/types/records';
 import { capitalised } from '@/utils/words';
+
+import { MusicChoice } from './MusicChoice';
 
 const END_OPTIONS = END_MODES.map((value) => ({ value, label: capitalised(value) }));
 
@@ -35,7 +40,7 @@ export function PatternEditor() {
   const isNew = pattern.id !== params.id;
   const form = useForm({ initial: patternFormOf(pattern), read: readPatternForm });
   const { values, errors, setter } = form;
-  const { locked, unlessLocked } = useLock();
+  const { unlessLocked } = useLock();
 
   const field = (name: 'name' | 'secondsPerCount' | 'endValue' | (typeof PHASES)[number]) => ({
     value: values[name],
@@ -46,6 +51,7 @@ export function PatternEditor() {
   const save = () =>
     form.submit((fields) => {
       void patterns.save({ ...pattern, ...fields });
+      if (isNew) void changeSettings({ defaultPatternId: pattern.id });
       form.leave();
     });
 
@@ -76,13 +82,13 @@ export function PatternEditor() {
         <>
           <Field label="Name" {...field('name')} />
           {[PHASES.slice(0, 2), PHASES.slice(2)].map((pair, row) => (
-            <View key={row} className="flex-row gap-3">
+            <View key={row} className="flex-row flex-wrap gap-3">
               {pair.map((phase) => (
-                <Field
+                <Stepper
                   key={phase}
                   label={`${PHASE_LABELS[phase]} counts`}
-                  inputMode="numeric"
-                  className="flex-1"
+                  range={LIMITS[phase]}
+                  className="grow basis-[8.5rem]"
                   {...field(phase)}
                 />
               ))}
@@ -90,26 +96,25 @@ export function PatternEditor() {
           ))}
         </>
       )}
-      <Field label="Seconds per count" inputMode="decimal" {...field('secondsPerCount')} />
-      <Banner text={previewText(values)} />
+      <Stepper
+        label="Seconds per count"
+        range={LIMITS.secondsPerCount}
+        step={0.1}
+        {...field('secondsPerCount')}
+      />
       <Choice
         label="End after"
         options={END_OPTIONS}
         value={values.endMode}
         onChange={setter('endMode')}
       />
-      <Field label={`Number of ${values.endMode}`} inputMode="numeric" {...field('endValue')} />
-      <Choice
-        label="Music"
-        value={values.trackId}
-        onChange={(track) => unlessLocked({ track }, () => setter('trackId')(track))}
-        options={[null, ...TRACK_IDS].map((track) => {
-          const label = track ? TRACK_NAMES[track] : 'None';
-          return locked({ track })
-            ? { value: track, label, spoken: `${label}, needs Pro`, icon: 'lock' as const }
-            : { value: track, label };
-        })}
+      <Stepper
+        label={`Number of ${values.endMode}`}
+        range={LIMITS[values.endMode]}
+        {...field('endValue')}
       />
+      <Banner text={previewText(values)} />
+      <MusicChoice value={values.trackId} onChange={setter('trackId')} />
       <RowGroup>
         <SwitchRow title="Haptics" on={values.haptics} onChange={setter('haptics')} />
       </RowGroup>

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { WaitingForHistory } from '@/components/progress/WaitingForHistory';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { type Option } from '@/components/ui/Chips';
 import { Choice } from '@/components/ui/Choice';
 import { Figure } from '@/components/ui/Figure';
-import { Message } from '@/components/ui/Message';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { periodOf, type PeriodKind } from '@/lib/practice/periods';
@@ -60,8 +60,7 @@ export function Overview() {
   const count = useSessions((state) => state.records.length);
   const [chart, setChart] = useState({ kind: 'week' as PeriodKind, back: 0 });
   const [monthsBack, setMonthsBack] = useState(0);
-  if (!seconds || !progress)
-    return <Message icon="database" title="Totals wait for your whole history" />;
+  if (!seconds || !progress) return <WaitingForHistory />;
 
   const { today, goalMinutes, streak } = progress;
   const period = periodOf(chart.kind, today, chart.back);

@@ -28,6 +28,7 @@ const buttonClasses = cva(
         regular: 'min-h-12 min-w-12 px-4 py-2',
         large: 'min-h-14 px-6 py-2',
         icon: 'h-12 w-12 rounded-full',
+        round: 'min-h-14 min-w-14 rounded-full px-1',
       },
       disabled: { true: 'opacity-40' },
     },
@@ -41,12 +42,14 @@ const LABEL_COLORS = {
   danger: 'danger',
 } satisfies Record<string, ColorToken>;
 
+const LABEL_VARIANTS = { regular: 'strong', large: 'heading', round: 'label' } as const;
+
 export interface ButtonProps extends Omit<PressableProps, 'children'> {
   /** With size 'icon' it is spoken and not shown. */
   label: string;
   icon?: IconName;
   variant?: keyof typeof LABEL_COLORS;
-  size?: 'regular' | 'large' | 'icon';
+  size?: 'icon' | keyof typeof LABEL_VARIANTS;
   busy?: boolean;
   /** Quick taps all count, as on a stepper. Elsewhere a double tap is one tap. */
   repeats?: boolean;
@@ -83,11 +86,7 @@ export function Button(props: ButtonProps) {
       {busy && <ActivityIndicator aria-hidden color={color} />}
       {icon && <Icon name={icon} color={LABEL_COLORS[variant]} size={size === 'icon' ? 22 : 18} />}
       {size !== 'icon' && (
-        <Text
-          variant={size === 'large' ? 'heading' : 'strong'}
-          className="shrink text-center"
-          style={{ color }}
-        >
+        <Text variant={LABEL_VARIANTS[size]} className="shrink text-center" style={{ color }}>
           {label}
         </Text>
       )}

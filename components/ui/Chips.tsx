@@ -15,12 +15,6 @@ export interface Option<T> {
   testID?: string;
 }
 
-export const ONE_TO_FIVE: Option<number>[] = [1, 2, 3, 4, 5].map((value) => ({
-  value,
-  label: String(value),
-  spoken: `${value} of 5`,
-}));
-
 export interface ChipsProps<T> extends Labelling {
   options: readonly Option<T>[];
   /** Chips in each row. Without it they share one. */

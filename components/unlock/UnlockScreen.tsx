@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 
 import { goBack } from '@/components/shell/navigation';
@@ -28,7 +30,16 @@ export function UnlockScreen() {
   const { attempt } = useUnlock();
   const working = attempt?.outcome === 'working';
   const problem = problemOf(attempt);
-  useEffect(() => forgetAttempt, []);
+  useEffect(() => {
+    return forgetAttempt;
+  }, []);
+
+  // The action that asked for Pro goes on as its screen comes back.
+  const { then } = useLocalSearchParams<{ then?: 'back' }>();
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (pro && then === 'back' && isFocused) goBack();
+  }, [pro, then, isFocused]);
 
   const offer = (
     <>

@@ -1,3 +1,4 @@
+import { SHORTEST_RECORDED_SEC } from '@/lib/practice/record';
 import { LIMITS } from '@/types/limits';
 import type { Pattern } from '@/types/records';
 import { readForm, readLine, readNumber } from '@/utils/input';
@@ -38,7 +39,9 @@ export function previewText(form: PatternForm): string {
   const endValue = readEndValue(form).value;
   if (endValue === undefined) return cycle;
   const { cycles, totalMs } = timelineOf({ ...rhythm, endMode: form.endMode, endValue });
-  return `${cycle} · ${counted(cycles, 'cycle')} in ${lengthText(totalMs)}`;
+  const length = `${cycle} · ${counted(cycles, 'cycle')} in ${lengthText(totalMs)}`;
+  if (totalMs >= SHORTEST_RECORDED_SEC * 1000) return length;
+  return `${length}. That is too short to be recorded: sessions count from ${SHORTEST_RECORDED_SEC} s.`;
 }
 
 export const readPatternForm = (form: PatternForm) =>

@@ -1,4 +1,4 @@
-import { weekdayInitial, weekdayOf } from './days';
+import { weekdayInitial, weekdayName, weekdayOf } from './days';
 import type { DayMark, Progress } from './progress';
 
 export type DayState =
@@ -45,3 +45,6 @@ export const weekDotsOf = ({ week, today }: Progress): WeekDot[] =>
     mark,
     isToday: day === today,
   }));
+
+export const spokenWeek = ({ week }: Progress) =>
+  week.map(({ day, mark }) => `${weekdayName(weekdayOf(day))}: ${MARK_WORDS[mark]}`).join('. ');

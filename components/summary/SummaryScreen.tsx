@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { UnwellScreen } from '@/components/safety/UnwellScreen';
+import { Dimmable } from '@/components/session/Dimmable';
+import { leaveSession } from '@/components/shell/navigation';
+import { Screen } from '@/components/shell/Screen';
+import { ToHome } from '@/components/shell/ToHome';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Figure } from '@/components/ui/Figure';
+import { Message } from '@/components/ui/Message';
+import { Scale } from '@/components/ui/Scale';
+import { Text } from '@/components/ui/Text';
+import { CLOSING_WORDS } from '@/lib/breathing/patterns';
+import { isLongEnough, SHORTEST_RECORDED_SEC } from '@/lib/practice/record';
+import { useLiveSession } from '@/stores/liveSessionStore';
+import { rateSession, sessions, useSessions } from '@/stores/sessionStore';
+import type { Session } from '@/types/records';
+import { clockText } from '@/utils/words';
+
+import { DayResult } from './DayResult';
+import { BadgesAndNote, FirstSessionOffer } from './NextSteps';
+
+const Figures = ({ session: { durationSec, cycles } }: { session: Session }) => (
+  <View className="flex-row">
+    <Figure testID="summary-duration" label="Duration" value={clockText(durationSec)} />
+    <Figure testID="summary-cycles" label={cycles === 1 ? 'Cycle' : 'Cycles'} value={cycles} />
+  </View>
+);
+
+function Recorded({ session }: { session: Session }) {
+  const rating = useSessions(() => sessions.find(session.id)?.calmRating ?? null);
+  return (
+    <>
+      <Text role="heading" aria-level={2} variant="title" className="text-center">
+        {CLOSING_WORDS}
+      </Text>
+      <Card className="gap-3">
+        <DayResult session={session} />
+        <Figures session={session} />
+      </Card>
+      <Scale
+        label="How calm do you feel?"
+        ends={['Not calm', 'Very calm']}
+        value={rating}
+        onChange={(calmRating) => rateSession(session.id, calmRating)}
+        onClear={() => rateSession(session.id, null)}
+      />
+      <BadgesAndNote session={session} />
+      <FirstSessionOffer />
+    </>
+  );
+}
+
+const TooShort = ({ session }: { session: Session }) => (
+  <>
+    <Message
+      icon="clock"
+      title="Too short to record"
+      text={`${CLOSING_WORDS}. Sessions count from ${SHORTEST_RECORDED_SEC} seconds. Come back whenever you like.`}
+    />
+    <Card>
+      <Figures session={session} />
+    </Card>
+  </>
+);
+
+function Summary({ session }: { session: Session }) {
+  const isRecorded = isLongEnough(session);
+  const label = isRecorded ? 'Save' : 'Done';
+  return (
+    <Screen
+      title={session.completed ? 'Session complete' : 'Session ended'}
+      variant="alone"
+      isCompact
+      footer={<Button size="large" testID="summary-save" label={label} onPress={leaveSession} />}
+    >
+      {isRecorded ? <Recorded session={session} /> : <TooShort session={session} />}
+    </Screen>
+  );
+}
+
+export function SummaryScreen() {
+  // A later session, opened over this screen by a link, gets a summary of its own.
+  const [outcome] = useState(useLiveSession.getState().outcome);
+  if (!outcome) return <ToHome />;
+  const { session, unwell } = outcome;
+  return (
+    <Dimmable>
+      {unwell ? <UnwellScreen session={session} /> : <Summary session={session} />}
+    </Dimmable>
+  );
+}

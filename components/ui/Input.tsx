@@ -1,0 +1,26 @@
+import { TextInput, type TextInputProps } from 'react-native';
+import { twMerge } from 'tailwind-merge';
+
+import { usePalette } from '@/lib/theme/usePalette';
+
+interface Props extends TextInputProps {
+  label: string;
+  isInvalid: boolean;
+}
+
+/** The box alone. Field and Stepper put the label and the error around it. */
+export const Input = ({ label, isInvalid, className, ...input }: Props) => (
+  <TextInput
+    aria-label={label}
+    aria-invalid={isInvalid}
+    placeholderTextColor={usePalette().subtle}
+    textAlignVertical={input.multiline ? 'top' : 'center'}
+    className={twMerge(
+      'min-h-12 rounded-lg border bg-card px-3 py-2 text-base text-foreground ios:leading-tight',
+      isInvalid ? 'border-danger' : 'border-outline',
+      input.multiline && 'h-40',
+      className,
+    )}
+    {...input}
+  />
+);
