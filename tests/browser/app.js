@@ -81,3 +81,12 @@ export async function untilFirstPhase(page) {
   await label.waitFor({ state: 'attached' });
   while ((await label.textContent()) === '') await page.clock.runFor(1);
 }
+
+/** The square's animations run on the browser's own clock. This holds them at a time practised. */
+export const holdSquareAt = (page, elapsedMs) =>
+  page.evaluate((ms) => {
+    for (const animation of document.getAnimations().filter((each) => each.animationName)) {
+      animation.pause();
+      animation.currentTime = ms + animation.effect.getTiming().delay;
+    }
+  }, elapsedMs);

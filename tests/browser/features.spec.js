@@ -12,9 +12,6 @@ test('6. Locked patterns, then 5. Custom pattern', async ({ page }) => {
   await open(page, {}, '/patterns');
   await button(page, 'New pattern').click();
   await button(page, 'Unlock Pro').click();
-  await button(page, 'Done').click();
-
-  await button(page, 'New pattern').click();
   await field(page, 'Hold counts').fill(' 7 ');
   await field(page, 'Exhale counts').fill('٨');
   await field(page, 'Pause counts').fill('0');
@@ -25,7 +22,7 @@ test('6. Locked patterns, then 5. Custom pattern', async ({ page }) => {
   await field(page, 'Name').fill('<b>Sleep</b>');
   await button(page, 'Save').dblclick();
   await expect(radio(page, /Sleep/)).toHaveCount(1);
-  await radio(page, '<b>Sleep</b>').click();
+  await expect(radio(page, '<b>Sleep</b>')).toBeChecked();
   await button(page, 'Back').click();
 
   await startSession(page);
@@ -65,7 +62,7 @@ test('a pattern can be duplicated, edited and deleted without changing past sess
   await button(page, 'Edit Own').click();
   await button(page, 'Delete pattern').click();
   await button(page, 'Delete').click();
-  await expect(radio(page, 'Classic')).toBeChecked();
+  await expect(radio(page, /^Own copy/)).toBeChecked();
   await button(page, 'Edit Classic').click();
   await field(page, 'Number of minutes').fill('9');
   await button(page, 'Back').click();
@@ -144,8 +141,8 @@ test('a new goal recomputes the streak everywhere, and midnight starts a new day
 
 test('a failed write says so, keeps the value, and is stored by Retry', async ({ page }) => {
   await open(page, {}, '/settings');
-  const tones = page.getByRole('switch', { name: 'Phase tones' });
-  await tones.waitFor();
+  const settleIn = page.getByRole('switch', { name: 'Settle in' });
+  await settleIn.waitFor();
   await page.evaluate(() => {
     const { setItem } = Storage.prototype;
     window.isFull = true;
@@ -154,13 +151,13 @@ test('a failed write says so, keeps the value, and is stored by Retry', async ({
       setItem.apply(this, pair);
     };
   });
-  await tones.press('Space');
+  await settleIn.press('Space');
   await expect(shown(page, /Could not save/)).toBeVisible();
-  await expect(tones).toBeChecked();
+  await expect(settleIn).toBeChecked();
   await page.evaluate(() => (window.isFull = false));
   await button(page, 'Retry').click();
   await page.reload();
-  await expect(tones).toBeChecked();
+  await expect(settleIn).toBeChecked();
 });
 
 test('"Delete all data" clears every key and leads back through the notice to Home', async ({
@@ -181,9 +178,10 @@ test('a tour with everything turned on makes no request beyond the app’s own f
   const requests = [];
   page.on('request', (request) => requests.push(request));
   await open(page, {}, '/settings');
-  for (const name of ['Phase tones', 'Health sync', 'Cloud sync', 'Game features']) {
+  for (const name of ['Settle in', 'Health sync', 'Cloud sync', 'Game features']) {
     await page.getByRole('switch', { name }).click();
   }
+  await radio(page, 'Voice').click();
   const tour = [
     /^Pro/,
     'Unlock Pro',
@@ -201,7 +199,7 @@ test('a tour with everything turned on makes no request beyond the app’s own f
   ];
   for (const name of tour) await button(page, name).click();
   await expect(page.getByTestId('session-phase')).toHaveText('Inhale');
-  await page.clock.fastForward(304_000);
+  await page.clock.fastForward(307_000);
   await button(page, 'Add journal note').click();
   await page.getByTestId('journal-text').fill('Private');
   await page.getByTestId('journal-save').click();

@@ -1,7 +1,7 @@
 import { CLASSIC } from '../../lib/breathing/patterns';
 import { daysFrom, shiftDay } from '../../lib/practice/days';
 import { entryOn, sessionOn } from '../../scripts/history';
-import { button, field, open, openWith, shown, startSession, TODAY } from './app';
+import { button, field, holdSquareAt, open, openWith, shown, startSession, TODAY } from './app';
 
 const reminder = {
   updatedAt: CLASSIC.createdAt,
@@ -67,15 +67,20 @@ const at = (path, tables, text) => async (page) => {
   await shown(page, text).first().waitFor();
 };
 
-const afterBreathing = (ms, control) => async (page) => {
-  await open(page, FULL);
-  await startSession(page);
-  await page.clock.fastForward(ms);
-  await page.clock.runFor(50);
-  if (control) await button(page, control).click();
-  // A running session stays held, so that its picture is the same each time.
-  if (control) await page.clock.resume();
-};
+const afterBreathing =
+  (ms, control, tables = FULL) =>
+  async (page) => {
+    await open(page, tables);
+    await startSession(page);
+    await page.clock.fastForward(ms);
+    await page.clock.runFor(50);
+    if (control) await button(page, control).click();
+    // A running session stays held, so that its picture is the same each time.
+    if (control) await page.clock.resume();
+    else await holdSquareAt(page, ms);
+  };
+
+const DIMMED = { ...FULL, settings: { ...FULL.settings, dimOn: true } };
 
 /** How to reach each screen, empty and full. */
 export const SCREENS = {
@@ -86,6 +91,12 @@ export const SCREENS = {
   'home-empty': at('/', {}, 'No sessions yet'),
   home: at('/', FULL, '5-day streak'),
   session: afterBreathing(38_200),
+  'session-first': afterBreathing(2500, null, {}),
+  'session-sound': afterBreathing(5000, 'Music and cues'),
+  'session-dim': afterBreathing(17_500, 'Pause', DIMMED),
+  'summary-first': afterBreathing(304_000, null, { settings: { gameOn: true } }),
+  'summary-dim': afterBreathing(140_000, 'Stop', DIMMED),
+  guide: at('/guide', {}, 'Follow the dot'),
   'session-paused': afterBreathing(17_500, 'Pause'),
   summary: afterBreathing(140_000, 'Stop'),
   'summary-short': afterBreathing(20_000, 'Stop'),

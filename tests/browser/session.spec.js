@@ -13,8 +13,6 @@ import {
   untilFirstPhase,
 } from './app';
 
-const boxOf = (page, testId) => page.getByTestId(testId).boundingBox();
-
 test('1. Empty start, then 2. Classic timing', async ({ page }) => {
   await openWith(page, {});
   await page.getByTestId('safety-accept').click();
@@ -57,42 +55,6 @@ test('3. Short sessions', async ({ page }) => {
   await expect(shown(page, 'Too short to record')).toBeVisible();
   await page.getByTestId('summary-save').click();
   await expect(shown(page, 'No sessions yet – start your first')).toBeVisible();
-});
-
-test('the dot travels one side per phase, the square breathes, and a pause holds both', async ({
-  page,
-}) => {
-  await open(page);
-  await startSession(page);
-  const places = [];
-  for (let phase = 0; phase < 4; phase += 1) {
-    await page.clock.runFor(phase === 0 ? 2000 : 4000);
-    const [dot, square] = [await boxOf(page, 'session-dot'), await boxOf(page, 'session-square')];
-    const side = (axis) => Math.round((dot[axis] - square[axis]) / (square.width * 0.39)) + 0;
-    places.push([side('x'), side('y'), Math.round((square.width / 374) * 50) / 50]);
-  }
-  // prettier-ignore
-  expect(places).toEqual([[-1, 0, 0.86], [0, -1, 1], [1, 0, 0.86], [0, 1, 0.72]]);
-
-  await page.getByTestId('session-pause').click();
-  await page.clock.runFor(100);
-  const held = await boxOf(page, 'session-dot');
-  await page.clock.runFor(3000);
-  expect(await boxOf(page, 'session-dot')).toEqual(held);
-  await expect(shown(page, /^Paused/)).toBeVisible();
-});
-
-test('with reduce-motion the square fades and nothing moves', async ({ page }) => {
-  await page.emulateMedia({ reducedMotion: 'reduce' });
-  await open(page);
-  await startSession(page);
-  const square = page.getByTestId('session-square');
-  const opacity = () => square.evaluate((element) => Number(getComputedStyle(element).opacity));
-  await page.clock.runFor(100);
-  const [box, faint] = [await square.boundingBox(), await opacity()];
-  await page.clock.runFor(4000);
-  expect([await square.boundingBox(), faint < 0.35, await opacity()]).toEqual([box, true, 1]);
-  await expect(page.getByTestId('session-dot')).toHaveCount(0);
 });
 
 test('a direct link runs although audio is refused, and the music starts once it is allowed', async ({

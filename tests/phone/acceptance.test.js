@@ -62,7 +62,12 @@ test('2. Classic timing', async () => {
   expect(phone.haptics.map(({ at }) => (at - phone.haptics[0].at) / 1000)).toEqual([
     0, 4, 8, 12, 16, 20, 24, 28,
   ]);
-  expect(phone.spoken).toEqual([...labels, ...labels]);
+  expect(phone.spoken).toEqual([
+    ...labels,
+    'Inhale. Last cycle',
+    ...labels.slice(1),
+    'Breathe normally',
+  ]);
   expect(textOf('summary-duration')).toBe('0:32');
   expect(textOf('summary-cycles')).toBe('2');
   expect(stored('sessions')).toMatchObject([{ durationSec: 32, cycles: 2, completed: true }]);
@@ -108,7 +113,6 @@ test('5. Custom pattern', async () => {
   await type('Pause counts', '0');
   expect(shows(/^19 s cycle/)).toBe(true);
   await tap('Save');
-  await tap('Sleep');
   await tap('Back');
   await startSession();
   await pass(20_000);

@@ -153,7 +153,7 @@ test('saved in other ways, it restores the same, or says why not and changes not
     [bytes.subarray(0, bytes.indexOf('深呼吸') + 1), /cut off/],
     ['', /is empty/],
     ['{"sessions":[]}', /not a Box Breath backup/],
-    [`{\\rtf1\\ansi ${file.replaceAll('{', '\\{')}}`, /cut off or damaged/],
+    [`{\\rtf1\\ansi ${file.replaceAll('{', '\\{')}}`, /has been altered/],
     [journalExport, /journal’s text export/],
     [JSON.stringify({ ...parsed, format: 3, tables: 'new' }), /newer version/],
     [Buffer.from(`\ufeff${file}`, 'utf16le'), /not UTF-8/],

@@ -23,6 +23,7 @@ import {
   loadedSounds,
   passSeam,
   ring,
+  timesPlayed,
   unplugHeadphones,
 } from '../support/phone/audio';
 
@@ -31,9 +32,6 @@ const NO_MUSIC = { patterns: [{ ...CLASSIC, trackId: null }] };
 const MUSIC = expect.stringMatching(/^still-water/);
 
 const statusOf = (app) => app.useLiveSession.getState().live.status;
-const timesPlayed = (file) =>
-  phone.audio.sounds.filter((sound) => sound.file === file).flatMap(({ playedAt }) => playedAt)
-    .length;
 
 test('through leaving the app, a call and unplugged headphones, a session is recorded once', async () => {
   store();
@@ -108,7 +106,7 @@ test('the music mixes with other apps, and fades out at the end', async () => {
     interruptionModeAndroid: 2,
     shouldDuckAndroid: true,
   });
-  const [music] = loadedSounds();
+  const music = loadedSounds().find(({ isLooping }) => isLooping);
   expect(music).toMatchObject({ isPlaying: true, volume: expect.closeTo(0.125, 1) });
   await pass(2500);
   expect(music.isLoaded).toBe(false);

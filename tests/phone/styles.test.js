@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { cssToReactNativeRuntime } from 'react-native-css-interop/dist/css-to-rn';
 
-import { PALETTES } from '@/lib/theme/palette';
+import { DIM_PALETTE, PALETTES } from '@/lib/theme/palette';
 
 import { act, IS_IOS, launch, screen, store, tap } from '../support/app';
 
@@ -48,15 +48,18 @@ test('class names become native styles, in light and dark', async () => {
     'Journal',
     'Tired',
     'Settings',
-    'Phase tones',
+    'Tones',
     '75%',
     'Delete all data',
     'Cancel',
     'Home',
     'home-start',
+    'Dim',
+    'Music and cues',
     'session-pause',
     'session-stop',
   ];
   for (const name of tour) await act(undefined, 50).then(() => tap(name));
+  expect(styleOf('summary-duration').color).toBe(DIM_PALETTE.foreground);
   expect(logs.flatMap((log) => log.mock.calls)).toEqual([]);
 });

@@ -63,6 +63,7 @@ export async function newProcess() {
   native.Vibration.vibrate = vibrate;
   native.BackHandler.addEventListener = listen;
   native.AccessibilityInfo.announceForAccessibility = (text) => phone.spoken.push(text);
+  native.AccessibilityInfo.isScreenReaderEnabled = async () => phone.hasScreenReader;
   native.AppRegistry.registerHeadlessTask = (name, provider) => phone.tasks.set(name, provider());
   native.AppRegistry.registerComponent = (_name, provider) => (phone.root = provider());
   native.Linking.getInitialURL = getInitialURL;

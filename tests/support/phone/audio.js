@@ -27,6 +27,10 @@ export const heard = () =>
     .filter((sound) => sound.isPlaying && sound.file !== 'silence.wav')
     .map((sound) => sound.file);
 
+export const timesPlayed = (file) =>
+  phone.audio.sounds.filter((sound) => sound.file === file).flatMap(({ playedAt }) => playedAt)
+    .length;
+
 function statusOf(sound, extra = {}) {
   const { isLoaded, shouldPlay, isPlaying, isLooping, volume } = sound;
   if (!isLoaded) return { isLoaded };

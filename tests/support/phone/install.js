@@ -13,6 +13,7 @@ jest.mock('@kingstinct/react-native-healthkit', () => require('./health').health
 jest.mock('react-native-health-connect', () => require('./health').healthConnect());
 jest.mock('expo-haptics', () => require('./senses').haptics());
 jest.mock('expo-keep-awake', () => require('./senses').keepAwake());
+jest.mock('expo-speech', () => require('./speech').speech());
 jest.mock('expo-av', () => require('./audio').av());
 jest.mock('../../../node_modules/@use-voltra/ios-client/build/commonjs/VoltraModule.js', () =>
   require('./widgets').nativeVoltra(),

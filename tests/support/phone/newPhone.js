@@ -21,7 +21,10 @@ export const newPhone = () => ({
   latestLink: null,
   launchLinkDelayMs: 0,
   haptics: [],
+  /** Announced to a screen reader. */
   spoken: [],
+  hasScreenReader: false,
+  speech: { said: [], latencyMs: 50 },
   awake: false,
   audio: newAudio(),
   hasActivity: true,
