@@ -27,7 +27,16 @@ export function plainNumerals(text: string): string {
     .trim();
 }
 
+/** More than any number or time needs, and little enough to parse at once. */
+const LONGEST_NUMERAL = 40;
+
+/** Undefined unless the text is too long to be parsed as a number or a time. */
+export const overlongError = (text: string) =>
+  text.trim().length > LONGEST_NUMERAL ? { error: 'This is too long.' } : undefined;
+
 export function readNumber(text: string, { min, max, decimals = 0 }: Range): Reading<number> {
+  const overlong = overlongError(text);
+  if (overlong) return overlong;
   let numeral = plainNumerals(text);
   // A whole-number field has no decimals, so there "1,000" and "1.000" are a thousand.
   if (decimals === 0) numeral = numeral.replace(/^([1-9]\d{0,2})[,.' ](\d{3})$/, '$1$2');
@@ -36,7 +45,9 @@ export function readNumber(text: string, { min, max, decimals = 0 }: Range): Rea
   const value = /^[+-]?(\d+\.?\d*|\.\d+)$/.test(numeral) ? Number(numeral) : NaN;
   const range = `from ${min} to ${max}`;
   const isPreciseEnough = Number(value.toFixed(decimals)) === value;
-  if (value >= min && value <= max && isPreciseEnough) return { value: value + 0 };
+  const isValid = value >= min && value <= max && isPreciseEnough;
+  // "-0" is 0.
+  if (isValid) return { value: value === 0 ? 0 : value };
   return {
     error:
       decimals === 0
@@ -55,10 +66,13 @@ export function steppedNumber(text: string, by: number, { min, max, decimals = 0
 /** Counts code points, so that an emoji is not counted as two. */
 export const characterCount = (text: string) => [...text].length;
 
-export const isBlank = (text: string) => text.trim() === '';
+/** Any character that draws something: no space, control, lone mark, Hangul filler or empty Braille. */
+const VISIBLE = /[^\s\p{Cc}\p{Cf}\p{M}\u115f\u1160\u2800\u3164\uffa0]/u;
+
+export const isBlank = (text: string) => !VISIBLE.test(text);
 
 export function readText(text: string, { min, max }: Range): Reading<string> {
-  const value = text.trim();
+  const value = isBlank(text) ? '' : text.trim();
   const length = characterCount(value);
   if (length < min) return { error: `Enter ${min} to ${max} characters.` };
   if (length > max) return { error: `Use at most ${max} characters. This has ${length}.` };

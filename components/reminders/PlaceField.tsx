@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
 import { coordinatesText } from '@/lib/reminders/coordinates';
+import { readPlace } from '@/lib/reminders/place';
 import { reminderScheduler } from '@/lib/services/reminders';
 import { reportFailure } from '@/utils/failures';
 
@@ -17,6 +18,7 @@ interface Props {
 export function PlaceField({ value, onChange, error }: Props) {
   const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState('');
+  const read = readPlace(value).value;
 
   async function locate() {
     setBusy(true);
@@ -37,9 +39,10 @@ export function PlaceField({ value, onChange, error }: Props) {
     <View className="gap-2">
       <Field
         label="Place"
-        hint="Latitude and longitude, typed or pasted from a maps app."
+        hint={read ? `Read as ${coordinatesText(read)}` : 'Latitude and longitude, or a map link.'}
         placeholder="48.8584, 2.2945"
         autoCorrect={false}
+        autoCapitalize="none"
         value={value}
         onChangeText={onChange}
         error={error}

@@ -1,69 +1,75 @@
 import { LIMITS } from '@/types/limits';
-import { plainNumerals, type Reading } from '@/utils/input';
+import { plainNumerals } from '@/utils/input';
 
 export interface Coordinates {
   lat: number;
   lng: number;
 }
 
-const HOW = 'Enter latitude and longitude, such as 48.8584, 2.2945.';
-
-/** Where map links keep a place, best first: Google's pin, a query, a geo: address, the view. */
-const IN_LINKS = [
-  /!3d(-?[\d.]+)!4d(-?[\d.]+)/,
-  /[?&](?:q|ll|query|coordinate|mlat)=(-?[\d.]+)(?:(?:,|%2C)(?:\+|%20)?|&mlon=)(-?[\d.]+)/,
-  /^geo:(?!0,0\?)(-?[\d.]+),(-?[\d.]+)/,
-  /(?:@|#map=\d+\/)(-?[\d.]+)[,/](-?[\d.]+)/,
-].map((shape) => new RegExp(shape, 'i'));
-
-const DECIMAL = String.raw`\d+(?:\.\d+)?`;
-const SIZE = String.raw`([+-]?${DECIMAL})\s*(?:°\s*(?:(${DECIMAL})\s*'\s*(?:(${DECIMAL})\s*")?)?)?`;
-const pairOf = (angle: string) => new RegExp(String.raw`^${angle}(?:\s*[,;/]\s*|\s+)${angle}$`);
-const PAIRS = [String.raw`()${SIZE}\s*([NSEW]?)`, String.raw`([NSEW])\s*${SIZE}()`].map(pairOf);
-
-function angleOf([before, degrees = '', minutes = '0', seconds = '0', after]: string[]) {
-  const letter = before || after || '';
-  const size = Math.abs(Number(degrees)) + Number(minutes) / 60 + Number(seconds) / 3600;
-  const isNegative = degrees.startsWith('-') || letter === 'S' || letter === 'W';
-  const isSound = Number(minutes) < 60 && Number(seconds) < 60;
-  return { letter, value: isSound ? (isNegative ? -size : size) : NaN };
+interface Angle {
+  degrees: number;
+  /** Known if it has a compass letter. */
+  axis?: keyof Coordinates;
 }
 
-function typedPair(text: string): number[] | undefined {
-  let plain = text
+const AXES: Record<string, keyof Coordinates> = { N: 'lat', S: 'lat', E: 'lng', W: 'lng' };
+
+const NUMBER = String.raw`\d+(?:\.\d+)?`;
+/** 48.8584, 48.8584°, 48°51.5' or 48°51'30", with no spaces. */
+const SIZE = new RegExp(`^([+-]?)(${NUMBER})(?:°(?:(${NUMBER})'(?:(${NUMBER})")?)?)?$`);
+const SEPARATOR = /[,;/ ]/g;
+
+function readAngle(typed: string): Angle | undefined {
+  // Two numbers with only a space between them are two angles.
+  if (/\d +[\d.]/.test(typed)) return undefined;
+  const text = typed.replaceAll(' ', '');
+  const letter = /^[NSEW]|[NSEW]$/.exec(text)?.[0] ?? '';
+  const size = SIZE.exec(text.replace(letter, ''));
+  if (!size) return undefined;
+
+  const [, sign, whole, minutes = '0', seconds = '0'] = size;
+  if (Number(minutes) >= 60 || Number(seconds) >= 60) return undefined;
+  const degrees = Number(whole) + Number(minutes) / 60 + Number(seconds) / 3600;
+  const isNegative = sign === '-' || letter === 'S' || letter === 'W';
+  return { degrees: isNegative ? -degrees : degrees, axis: AXES[letter] };
+}
+
+/** Latitude comes first, unless the letters say otherwise. */
+function pairOf(first: Angle | undefined, second: Angle | undefined): Coordinates[] {
+  if (!first || !second || (first.axis && first.axis === second.axis)) return [];
+  const isSwapped = first.axis === 'lng' || second.axis === 'lat';
+  const [lat, lng] = isSwapped ? [second, first] : [first, second];
+  return [{ lat: lat.degrees, lng: lng.degrees }];
+}
+
+function plainText(typed: string): string {
+  // First, as NFKC would turn the ordinal mark, which many keyboards offer for degrees, into a letter.
+  const text = plainNumerals(typed.replace(/[º˚]/g, '°'))
     .toUpperCase()
     .replace(/[()[\]]/g, '')
     .replace(/′′|''|[”“]/g, '"')
     .replace(/[′’]/g, "'")
+    .replace(/\s+/g, ' ')
     .trim();
   // Without a point anywhere, a comma between digits is a decimal comma. That makes a bare
   // "48,85" one number, which is refused rather than taken for 48° north, 85° east.
-  if (!plain.includes('.')) plain = plain.replace(/(\d),(\d+)/g, '$1.$2');
-
-  const parts = PAIRS.map((shape) => shape.exec(plain)).find(Boolean);
-  if (!parts) return undefined;
-  const angles = [angleOf(parts.slice(1, 6)), angleOf(parts.slice(6))];
-  if (/[EW]/.test(angles[0]!.letter) || /[NS]/.test(angles[1]!.letter)) angles.reverse();
-  if (/[EW]/.test(angles[0]!.letter) || /[NS]/.test(angles[1]!.letter)) return undefined;
-  return angles.map(({ value }) => value);
+  return text.includes('.') ? text : text.replace(/(\d),(\d+)/g, '$1.$2');
 }
 
-/** Reads a place as typed, or as copied from a maps app: decimals, degrees and minutes, or a link. */
-export function readCoordinates(typed: string): Reading<Coordinates> {
-  // NFKC would turn the ordinal mark, which many keyboards offer for degrees, into a letter.
-  const text = plainNumerals(typed.replace(/[º˚]/g, '°')).replace(/\s+/g, ' ');
-  const isLink = /https?:|^geo:/i.test(text);
-  const inLink = IN_LINKS.map((shape) => shape.exec(text)).find(Boolean);
-  const [lat = NaN, lng = NaN] = (isLink ? inLink?.slice(1).map(Number) : typedPair(text)) ?? [];
-
-  if (Number.isNaN(lat + lng)) {
-    return { error: isLink ? `This link holds no coordinates. ${HOW}` : HOW };
-  }
-  if (Math.abs(lat) > LIMITS.lat.max) return { error: 'Latitude goes from -90 to 90.' };
-  if (Math.abs(lng) > LIMITS.lng.max) return { error: 'Longitude goes from -180 to 180.' };
-  return { value: { lat: rounded(lat), lng: rounded(lng) } };
+/** Decimals, or degrees and minutes. Undefined unless there is exactly one way to read them. */
+export function typedCoordinates(typed: string): Coordinates | undefined {
+  const text = plainText(typed);
+  const readings = [...text.matchAll(SEPARATOR)].flatMap(({ index }) =>
+    pairOf(readAngle(text.slice(0, index)), readAngle(text.slice(index + 1))),
+  );
+  return readings.length === 1 ? readings[0] : undefined;
 }
 
 const rounded = (angle: number) => Number(angle.toFixed(LIMITS.lat.decimals));
+
+export const roundedCoordinates = ({ lat, lng }: Coordinates) => ({
+  lat: rounded(lat),
+  lng: rounded(lng),
+});
 
 export const coordinatesText = ({ lat, lng }: Coordinates) => `${rounded(lat)}, ${rounded(lng)}`;

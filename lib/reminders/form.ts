@@ -1,9 +1,10 @@
-import { WEEK_ORDER } from '@/lib/practice/days';
+import { weekdaysFrom } from '@/lib/practice/days';
 import { LIMITS } from '@/types/limits';
 import type { LocationReminder, Reminder, TimeReminder } from '@/types/records';
 import { readForm, readLine, readNumber, type FormReading } from '@/utils/input';
 
-import { coordinatesText, readCoordinates } from './coordinates';
+import { coordinatesText } from './coordinates';
+import { readPlace } from './place';
 import { readTime } from './time';
 
 /** What the user chooses of a reminder; the store adds the rest. */
@@ -18,7 +19,7 @@ export function reminderFormOf(reminder: Reminder | undefined) {
     kind: reminder?.kind ?? 'time',
     label: reminder?.label ?? '',
     time: timed?.time ?? '08:00',
-    weekdays: timed?.weekdays ?? [...WEEK_ORDER].sort(),
+    weekdays: timed?.weekdays ?? weekdaysFrom(0),
     place: placed ? coordinatesText(placed) : '',
     radiusM: String(placed?.radiusM ?? 200),
     trigger: placed?.trigger ?? 'enter',
@@ -45,7 +46,7 @@ export function readReminderForm(
 
   const { value, errors } = readForm({
     label,
-    place: readCoordinates(form.place),
+    place: readPlace(form.place),
     radiusM: readNumber(form.radiusM, LIMITS.radiusM),
   });
   if (!value) return { errors };

@@ -1,8 +1,10 @@
-import { plainNumerals, type Reading } from '@/utils/input';
+import { overlongError, plainNumerals, type Reading } from '@/utils/input';
 import { timeOfDay } from '@/utils/words';
 
 /** Reads "7:30", "07.30", "0730", "19h30", "7 pm" and the like as HH:MM. */
 export function readTime(typed: string): Reading<string> {
+  const overlong = overlongError(typed);
+  if (overlong) return overlong;
   const text = plainNumerals(typed).toLowerCase().replace(/\s+/g, '');
   const parts = /^(\d{1,2})[:.,h]?(\d\d)?(?:([ap])\.?(?:m\.?)?)?$/.exec(text);
   const [, hours, minutes = '0', half] = parts ?? [];
@@ -18,19 +20,3 @@ export const partsOfTime = (time: string) => ({
   hour: Number(time.slice(0, 2)),
   minute: Number(time.slice(3)),
 });
-
-/** A time of day belongs to no zone, so pickers and formatting carry it in UTC. */
-export function timeAsUtcDate(time: string): Date {
-  const { hour, minute } = partsOfTime(time);
-  return new Date(Date.UTC(2001, 0, 1, hour, minute));
-}
-
-export const timeOfUtcDate = (at: Date) => timeOfDay(at.getUTCHours(), at.getUTCMinutes());
-
-/** HH:MM as the device's language writes it. */
-export const timeText = (time: string) =>
-  timeAsUtcDate(time).toLocaleTimeString(undefined, {
-    hour: 'numeric',
-    minute: '2-digit',
-    timeZone: 'UTC',
-  });
