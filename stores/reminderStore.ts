@@ -5,12 +5,12 @@ import { isLocked } from '@/lib/practice/unlock';
 import { isPermitted, type ReminderAccess } from '@/lib/reminders/access';
 import { activityOf } from '@/lib/reminders/activity';
 import type { ReminderChoices } from '@/lib/reminders/form';
-import { isWanted, refusalOf } from '@/lib/reminders/rules';
+import { isDuplicate, isWanted, refusalOf } from '@/lib/reminders/rules';
 import { reminderScheduler } from '@/lib/services/reminders';
 import { TABLES } from '@/lib/storage/tables';
 import { NEVER_EDITED } from '@/types/fields';
 import type { Reminder } from '@/types/records';
-import { bestEffort } from '@/utils/failures';
+import { bestEffort, reportAndUse } from '@/utils/failures';
 
 import { createCollection, hookFor } from './collection';
 import { settings, usePro } from './settingsStore';
@@ -40,33 +40,52 @@ export function useObstacles(): Map<string, string> {
   return activityOf(all, { access, proUnlocked, pendingLimit }).obstacles;
 }
 
-/** Saves it, on if `wanted` and permitted. Returns the reason if it is past a limit instead. */
-export async function switchReminder(reminder: Reminder, wanted: boolean): Promise<string | null> {
+function limitRefusal(reminder: Reminder): string | null {
   const others = reminders.all().filter(({ id }) => id !== reminder.id);
-  const asWanted = { ...reminder, enabled: wanted, awaitingPermission: false };
-  const refusal = wanted && refusalOf(asWanted, others, reminderScheduler.pendingLimit);
-  if (refusal) return refusal;
+  return isWanted(reminder) ? refusalOf(reminder, others, reminderScheduler.pendingLimit) : null;
+}
 
-  let enabled = false;
-  if (wanted) {
-    await bestEffort(async () => {
-      await reminderScheduler.requestPermissions(reminder.kind);
-      enabled = isPermitted(reminder.kind, await checkAccess());
-    });
-  }
-  void reminders.save({ ...reminder, enabled, awaitingPermission: wanted && !enabled });
+/** Resolves to whether the system allows this kind of reminder. */
+async function requestAccess(kind: Reminder['kind']): Promise<boolean> {
+  await bestEffort(() => reminderScheduler.requestPermissions(kind));
+  const access = await checkAccess().catch(reportAndUse(null));
+  return access !== null && isPermitted(kind, access);
+}
+
+/** The switch changes at once, and the listener enables it when it may. Resolves to a refusal. */
+export async function switchReminder(reminder: Reminder, isOn: boolean): Promise<string | null> {
+  const switched = { ...reminder, enabled: false, awaitingPermission: isOn };
+  const refusal = limitRefusal(switched);
+  if (refusal) return refusal;
+  void reminders.save(switched);
+  if (isOn) await requestAccess(reminder.kind);
   return null;
 }
 
-export function saveReminder(choices: ReminderChoices, existing?: Reminder) {
-  const base = existing ?? {
-    id: randomUUID(),
-    updatedAt: NEVER_EDITED,
-    enabled: true,
-    awaitingPermission: false,
-    osNotificationId: null,
-  };
-  return switchReminder({ ...base, ...choices }, isWanted(base));
+const newReminder = () => ({
+  id: randomUUID(),
+  updatedAt: NEVER_EDITED,
+  enabled: true,
+  awaitingPermission: false,
+  osNotificationId: null,
+});
+
+/** Resolves to a refusal. `isStillMeant` is asked after the prompt, which may take a while. */
+export async function saveReminder(
+  choices: ReminderChoices,
+  existing?: Reminder,
+  isStillMeant = () => true,
+): Promise<string | null> {
+  const reminder = { ...(existing ?? newReminder()), ...choices };
+  if (isDuplicate(reminder, reminders.all())) return 'You already have this reminder.';
+  const refusal = limitRefusal(reminder);
+  if (refusal) return refusal;
+
+  const wanted = isWanted(reminder);
+  const enabled = wanted && (await requestAccess(reminder.kind));
+  const awaitingPermission = wanted && !enabled;
+  if (isStillMeant()) void reminders.save({ ...reminder, enabled, awaitingPermission });
+  return null;
 }
 
 /** Reminders from a backup have never asked this phone for anything. */
@@ -79,8 +98,6 @@ export async function requestAccessForWanted() {
       .map(({ kind }) => kind),
   );
   for (const kind of kinds) {
-    if (isLocked({ reminder: kind }, proUnlocked)) continue;
-    await bestEffort(() => reminderScheduler.requestPermissions(kind));
+    if (!isLocked({ reminder: kind }, proUnlocked)) await requestAccess(kind);
   }
-  await bestEffort(checkAccess);
 }

@@ -4,6 +4,10 @@ import { SaveFooter } from '@/components/shell/SaveFooter';
 import { useForm } from '@/components/shell/useForm';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
+import { costOfNewGoal } from '@/lib/practice/goalChange';
+import { useDevice } from '@/stores/deviceStore';
+import { practiceDays } from '@/stores/progressStore';
+import { askUser } from '@/stores/questionStore';
 import { changeGoal, useGoalMinutes } from '@/stores/settingsStore';
 import { LIMITS } from '@/types/limits';
 import { readForm, readNumber } from '@/utils/input';
@@ -12,12 +16,24 @@ import { counted } from '@/utils/words';
 const readGoalForm = ({ minutes }: { minutes: string }) =>
   readForm({ minutes: readNumber(minutes, LIMITS.dailyMinutes) });
 
+async function mayChangeGoal(from: number, to: number): Promise<boolean> {
+  const cost = costOfNewGoal(practiceDays(), useDevice.getState().today, from, to);
+  if (cost === null) return true;
+  return askUser({
+    title: `Raise your goal from ${from} to ${to} minutes?`,
+    text: cost,
+    confirmLabel: 'Change goal',
+    isHarmless: true,
+  });
+}
+
 export function GoalCard() {
   const goalMinutes = useGoalMinutes();
   const form = useForm({ initial: { minutes: String(goalMinutes) }, read: readGoalForm });
 
   const save = () =>
-    form.submit(({ minutes }) => {
+    form.submit(async ({ minutes }) => {
+      if (!(await mayChangeGoal(goalMinutes, minutes))) return;
       if (minutes !== goalMinutes) void changeGoal(minutes);
       form.startOver({ minutes: String(minutes) });
       Keyboard.dismiss();

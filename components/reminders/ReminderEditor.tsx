@@ -9,21 +9,23 @@ import { Choice } from '@/components/ui/Choice';
 import { Field } from '@/components/ui/Field';
 import { MultiChoice } from '@/components/ui/MultiChoice';
 import { useLock } from '@/components/unlock/useLock';
-import { WEEK_ORDER, weekdayName } from '@/lib/practice/days';
+import { weekdayName, weekdaysFrom } from '@/lib/practice/days';
 import { readReminderForm, reminderFormOf } from '@/lib/reminders/form';
-import { TRIGGER_LABELS } from '@/lib/reminders/rules';
+import { TRIGGER_LABELS } from '@/lib/reminders/list';
+import { refusalOfNewPlace } from '@/lib/reminders/rules';
+import { useFirstWeekday } from '@/stores/deviceStore';
 import { askUser } from '@/stores/questionStore';
 import { reminders, saveReminder } from '@/stores/reminderStore';
-import { TRIGGERS } from '@/types/records';
+import { TRIGGERS, type Reminder } from '@/types/records';
 
 import { PlaceField } from './PlaceField';
 import { TimeField } from './TimeField';
 
-const WEEKDAYS = WEEK_ORDER.map((value) => ({
+const weekdayOption = (value: number) => ({
   value,
   label: weekdayName(value).slice(0, 3),
   spoken: weekdayName(value),
-}));
+});
 const WHEN = TRIGGERS.map((value) => ({ value, label: TRIGGER_LABELS[value] }));
 
 export function ReminderEditor() {
@@ -32,10 +34,18 @@ export function ReminderEditor() {
   const form = useForm({ initial: reminderFormOf(existing), read: readReminderForm });
   const { values, errors, setter } = form;
   const { locked, unlessLocked } = useLock();
+  const weekdays = weekdaysFrom(useFirstWeekday()).map(weekdayOption);
+  const [kindError, setKindError] = useState<string>();
+
+  function chooseKind(kind: Reminder['kind']) {
+    const refusal = kind === 'location' ? refusalOfNewPlace(reminders.all()) : null;
+    setKindError(refusal ?? undefined);
+    if (!refusal) unlessLocked({ reminder: kind }, () => setter('kind')(kind));
+  }
 
   const save = () =>
-    form.submit(async (choices) => {
-      const refusal = await saveReminder(choices, reminders.find(id));
+    form.submit(async (choices, isOpen) => {
+      const refusal = await saveReminder(choices, reminders.find(id), isOpen);
       if (refusal) return refusal;
       form.leave();
     });
@@ -59,10 +69,11 @@ export function ReminderEditor() {
       }
     >
       {!existing && (
-        <Choice<typeof values.kind>
+        <Choice
           label="Remind me"
           value={values.kind}
-          onChange={(kind) => unlessLocked({ reminder: kind }, () => setter('kind')(kind))}
+          onChange={chooseKind}
+          error={kindError}
           options={[
             { value: 'time', label: 'At a time' },
             {
@@ -78,7 +89,7 @@ export function ReminderEditor() {
           <TimeField value={values.time} onChange={setter('time')} error={errors.time} />
           <MultiChoice
             label="Days"
-            options={WEEKDAYS}
+            options={weekdays}
             perRow={4}
             value={values.weekdays}
             onChange={setter('weekdays')}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
+import { OPEN_SETTINGS } from '@/components/shell/openSettings';
 import { Banner } from '@/components/ui/Banner';
 import { Message } from '@/components/ui/Message';
 import { Row } from '@/components/ui/Row';
@@ -8,7 +9,9 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Switch } from '@/components/ui/Switch';
 import { useLock } from '@/components/unlock/useLock';
 import { NEED_WORDS, unmetNeeds, type Need } from '@/lib/reminders/access';
-import { describeReminder, isWanted } from '@/lib/reminders/rules';
+import { describeReminder, inListOrder } from '@/lib/reminders/list';
+import { isWanted } from '@/lib/reminders/rules';
+import { useFirstWeekday } from '@/stores/deviceStore';
 import { showNotice } from '@/stores/noticeStore';
 import {
   switchReminder,
@@ -19,11 +22,10 @@ import {
 import type { Reminder } from '@/types/records';
 
 const IS_BROWSER = Platform.OS === 'web';
-const OPEN_SETTINGS = { label: 'Open settings', onPress: () => void Linking.openSettings() };
 
 function ReminderRow({ reminder, obstacle }: { reminder: Reminder; obstacle?: string }) {
   const { unlessLocked } = useLock();
-  const { title, detail } = describeReminder(reminder);
+  const { title, detail } = describeReminder(reminder, useFirstWeekday());
   const change = async (on: boolean) => showNotice(await switchReminder(reminder, on));
   return (
     <Row
@@ -34,7 +36,7 @@ function ReminderRow({ reminder, obstacle }: { reminder: Reminder; obstacle?: st
       aside={
         <Switch
           label={`Reminder: ${title}`}
-          on={reminder.enabled}
+          on={isWanted(reminder)}
           onChange={(on) =>
             on ? unlessLocked({ reminder: reminder.kind }, () => change(on)) : change(on)
           }
@@ -69,7 +71,7 @@ export function ReminderList() {
         <Message icon="bell" title="No reminders yet" text="Tap + to choose a time or a place." />
       ) : (
         <RowGroup title="Reminders">
-          {all.map((reminder) => (
+          {inListOrder(all).map((reminder) => (
             <ReminderRow
               key={reminder.id}
               reminder={reminder}

@@ -7,7 +7,7 @@ import { Platform } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Labelled } from '@/components/ui/Labelled';
-import { timeAsUtcDate, timeOfUtcDate, timeText } from '@/lib/reminders/time';
+import { timeAsUtcDate, timeOfUtcDate, timeText } from '@/lib/practice/dates';
 import { bestEffort } from '@/utils/failures';
 
 export interface TimeFieldProps {

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 
+import { OPEN_SETTINGS } from '@/components/shell/openSettings';
+import { Banner } from '@/components/ui/Banner';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { Text } from '@/components/ui/Text';
 import { useDevice } from '@/stores/deviceStore';
 import { switchHealthSync, useHealth } from '@/stores/healthStore';
 import { useSetting } from '@/stores/settingsStore';
@@ -29,9 +30,13 @@ function HealthSwitch() {
     <>
       <SwitchRow title="Health sync" detail={HEALTH_DETAIL} on={on} onChange={switchHealthSync} />
       {problem && (
-        <Text variant="error" className="px-4 pb-3">
-          {HEALTH_PROBLEMS[problem]}
-        </Text>
+        <View className="px-4 pb-3">
+          <Banner
+            problem
+            text={HEALTH_PROBLEMS[problem]}
+            action={problem === 'denied' ? OPEN_SETTINGS : undefined}
+          />
+        </View>
       )}
     </>
   );

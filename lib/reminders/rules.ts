@@ -1,8 +1,4 @@
-import { WEEK_ORDER, weekdayName } from '@/lib/practice/days';
 import type { Reminder } from '@/types/records';
-
-import { coordinatesText } from './coordinates';
-import { timeText } from './time';
 
 const MOST_LOCATION_REMINDERS = 10;
 
@@ -16,38 +12,20 @@ export const isWanted = (reminder: Pick<Reminder, 'enabled' | 'awaitingPermissio
 const pendingCount = (reminder: Reminder) =>
   reminder.kind === 'time' && isWanted(reminder) ? reminder.weekdays.length : 0;
 
+export function refusalOfNewPlace(others: readonly Reminder[]): string | null {
+  const count = others.filter(({ kind }) => kind === 'location').length;
+  return count >= MOST_LOCATION_REMINDERS
+    ? `You can have at most ${MOST_LOCATION_REMINDERS} location reminders. Delete one first.`
+    : null;
+}
+
 /** Why `reminder` cannot join `others`, on a system that keeps `pendingLimit` notifications. */
 export function refusalOf(reminder: Reminder, others: readonly Reminder[], pendingLimit: number) {
-  if (reminder.kind === 'location') {
-    const count = others.filter(({ kind }) => kind === 'location').length;
-    return count >= MOST_LOCATION_REMINDERS
-      ? `You can have at most ${MOST_LOCATION_REMINDERS} location reminders. Delete one first.`
-      : null;
-  }
+  if (reminder.kind === 'location') return refusalOfNewPlace(others);
   const pending = [reminder, ...others].reduce((sum, each) => sum + pendingCount(each), 0);
   return pendingCount(reminder) > 0 && pending > pendingLimit
     ? `This phone keeps at most ${pendingLimit} scheduled notifications, one for each day of each reminder. This would make ${pending}. Choose fewer days, or turn another reminder off.`
     : null;
-}
-
-function weekdaysText(weekdays: number[]): string {
-  if (weekdays.length === 7) return 'Every day';
-  return WEEK_ORDER.filter((weekday) => weekdays.includes(weekday))
-    .map((weekday) => weekdayName(weekday).slice(0, 3))
-    .join(', ');
-}
-
-export const TRIGGER_LABELS = { enter: 'Arrive', exit: 'Leave' };
-
-export function describeReminder(reminder: Reminder): { title: string; detail: string } {
-  const [when, detail] =
-    reminder.kind === 'time'
-      ? [timeText(reminder.time), weekdaysText(reminder.weekdays)]
-      : [
-          TRIGGER_LABELS[reminder.trigger],
-          `${reminder.radiusM} m around ${coordinatesText(reminder)}`,
-        ];
-  return { title: reminder.label ? `${when} · ${reminder.label}` : when, detail };
 }
 
 /** When it rings, whatever its label. */
