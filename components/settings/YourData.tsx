@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
+
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { dayOf, dayText } from '@/lib/practice/days';
+import { dayText, wallClockOf } from '@/lib/practice/dates';
 import { deleteAllData } from '@/stores/allData';
 import { backUp, exportJournal, exportSetAside } from '@/stores/backup/exports';
 import { useFileTask, type FileTask } from '@/stores/backup/fileTask';
@@ -24,7 +26,7 @@ export function YourData() {
   const { task, progress } = useFileTask();
   const progressOf = (name: FileTask) => (task === name ? progress : null);
   const lastBackup = lastBackupAt
-    ? `Last made ${dayText(dayOf(new Date(lastBackupAt)))}`
+    ? `Last made ${dayText(wallClockOf(lastBackupAt).day)}`
     : 'None made yet';
 
   return (
@@ -55,6 +57,7 @@ export function YourData() {
         chevron={false}
         onPress={exportJournal}
       />
+      <Row icon="eye-off" title="Privacy" onPress={() => router.navigate('/privacy')} />
       {hasSetAside && (
         <Row
           icon="archive"
