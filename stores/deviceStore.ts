@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { dayEndMs, dayOf } from '@/lib/practice/days';
 import { watchConnection } from '@/lib/services/connectivity';
 import { watchScreenReader } from '@/lib/services/screenReader';
+import { firstWeekday } from '@/lib/services/week';
 import { refreshTimeZone } from '@/utils/timeZone';
 
 const CALENDAR_CHECK_MS = 60_000;
@@ -22,9 +23,13 @@ export const useDevice = create(() => ({
   inFront: isInFront(AppState.currentState),
   /** Counts the times that the app has come to the front. */
   visits: 0,
+  /** 0 is Sunday. */
+  firstWeekday: firstWeekday(),
   online: true,
   hasScreenReader: false,
 }));
+
+export const useFirstWeekday = () => useDevice((state) => state.firstWeekday);
 
 let calendarTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -39,7 +44,11 @@ function followCalendar() {
 
 function setInFront(inFront: boolean) {
   followCalendar();
-  useDevice.setState(({ visits }) => ({ inFront, visits: inFront ? visits + 1 : visits }));
+  useDevice.setState(({ visits }) => ({
+    inFront,
+    visits: inFront ? visits + 1 : visits,
+    firstWeekday: firstWeekday(),
+  }));
 }
 
 export function watchDevice() {

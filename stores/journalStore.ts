@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { create } from 'zustand';
 
 import { isCurrentDraft } from '@/lib/journal/drafts';
 import { utcOffsetMinAt } from '@/lib/practice/days';
@@ -15,6 +16,9 @@ export const useJournal = hookFor(journal);
 /** What has been typed and not saved, under the id of the entry that it will become or replace. */
 export const drafts = createCollection(TABLES.drafts);
 const useDrafts = hookFor(drafts);
+
+/** So that the list can bring it into view. */
+export const useLastSaved = create(() => ({ entry: null as JournalEntry | null, isNew: false }));
 
 const hereAndNow = () => ({
   createdAt: new Date().toISOString(),
@@ -59,8 +63,10 @@ export async function dropOldDrafts() {
 }
 
 export async function saveEntry(entry: JournalEntry) {
-  const dated = journal.find(entry.id) ? entry : { ...entry, ...hereAndNow() };
+  const isNew = !journal.find(entry.id);
+  const dated = isNew ? { ...entry, ...hereAndNow() } : entry;
   void journal.put([{ ...dated, updatedAt: nextStamp(entry.id) }]);
+  useLastSaved.setState({ entry: dated, isNew });
   await dropOldDrafts();
 }
 

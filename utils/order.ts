@@ -3,5 +3,8 @@ export function newestFirst<Key extends string, T extends Record<Key, string>>(
   records: readonly T[],
   key: Key,
 ): T[] {
-  return [...records].sort((a, b) => Number(a[key] < b[key]) - Number(a[key] > b[key]));
+  return [...records].sort((a, b) => {
+    if (a[key] === b[key]) return 0;
+    return a[key] > b[key] ? -1 : 1;
+  });
 }

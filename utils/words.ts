@@ -23,9 +23,9 @@ export function lengthText(ms: number): string {
   return seconds === 0 ? `${minutes} min` : `${minutes} min ${seconds} s`;
 }
 
-/** The time of day as the device's language writes it. */
-export const localTimeText = (at: Date | string) =>
-  new Date(at).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+/** Whole minutes, or the seconds of less than one. */
+export const practiceText = (seconds: number) =>
+  seconds > 0 && seconds < 60 ? `${seconds} s` : `${Math.floor(seconds / 60)} min`;
 
 /** "a, b and c" */
 export function listText(items: readonly string[]): string {

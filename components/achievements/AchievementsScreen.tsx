@@ -5,7 +5,7 @@ import { ToHome } from '@/components/shell/ToHome';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { BADGES, monthlyChallenge } from '@/lib/practice/achievements';
-import { dayOf, dayText } from '@/lib/practice/days';
+import { dayText, wallClockOf } from '@/lib/practice/dates';
 import { useBadges } from '@/stores/badgeStore';
 import { usePracticeDays, useToday } from '@/stores/progressStore';
 import { useSetting } from '@/stores/settingsStore';
@@ -41,7 +41,7 @@ export function AchievementsScreen() {
               key={code}
               icon={earnedAt ? 'award' : 'circle'}
               title={BADGES[code].title}
-              detail={earnedAt ? `Earned ${dayText(dayOf(new Date(earnedAt)))}` : 'Not earned yet'}
+              detail={earnedAt ? `Earned ${dayText(wallClockOf(earnedAt).day)}` : 'Not earned yet'}
             />
           );
         })}

@@ -4,17 +4,18 @@ import { Pressable } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import { Text } from '@/components/ui/Text';
-import { moodAndStressText } from '@/lib/journal/exportText';
-import { dayOf, dayText } from '@/lib/practice/days';
+import { afterSessionText, moodAndStressText } from '@/lib/journal/exportText';
+import { whenText } from '@/lib/practice/dates';
+import { sessions, useSessions } from '@/stores/sessionStore';
 import type { JournalEntry } from '@/types/records';
-import { localTimeText } from '@/utils/words';
 
 /** More than three lines can show. Laying out the whole of a long entry would slow the list. */
 const PREVIEW_LENGTH = 300;
 
 export const EntryCard = memo(function EntryCard(props: { entry: JournalEntry; isDraft: boolean }) {
   const { entry, isDraft } = props;
-  const when = `${dayText(dayOf(new Date(entry.createdAt)))}, ${localTimeText(entry.createdAt)}`;
+  const when = isDraft ? 'Draft, not saved yet' : whenText(entry.createdAt, entry.utcOffsetMin);
+  const session = useSessions(() => sessions.find(entry.sessionId ?? ''));
   return (
     <Pressable
       role="button"
@@ -25,15 +26,16 @@ export const EntryCard = memo(function EntryCard(props: { entry: JournalEntry; i
         })
       }
       className={twMerge(
-        'gap-1 rounded-xl border bg-card p-4 active:bg-muted',
+        'mt-2 gap-1 rounded-xl border bg-card p-4 active:bg-muted',
         isDraft ? 'border-accent' : 'border-border',
       )}
     >
-      <Text variant="subtle">{isDraft ? 'Draft, not saved yet' : when}</Text>
+      <Text variant="subtle">{when}</Text>
       <Text numberOfLines={3}>{entry.text.slice(0, PREVIEW_LENGTH)}</Text>
       <Text variant="label" className="text-link">
         {moodAndStressText(entry)}
       </Text>
+      {entry.sessionId !== null && <Text variant="subtle">{afterSessionText(session)}</Text>}
     </Pressable>
   );
 });

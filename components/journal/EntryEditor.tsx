@@ -10,14 +10,14 @@ import { Choice } from '@/components/ui/Choice';
 import { Field } from '@/components/ui/Field';
 import { Scale } from '@/components/ui/Scale';
 import { entryFormOf, readEntryForm } from '@/lib/journal/form';
-import { dayText } from '@/lib/practice/days';
+import { dayText } from '@/lib/practice/dates';
 import { discardDraft, saveEntry } from '@/stores/journalStore';
 import { askUser } from '@/stores/questionStore';
 import { sessions } from '@/stores/sessionStore';
 import { LIMITS } from '@/types/limits';
 import type { JournalEntry } from '@/types/records';
 import { characterCount } from '@/utils/input';
-import { clockText } from '@/utils/words';
+import { lengthText } from '@/utils/words';
 
 import { DeleteEntryButton } from './DeleteEntryButton';
 import { MOOD_OPTIONS } from './moods';
@@ -78,7 +78,7 @@ export function EntryEditor(props: Props) {
       )}
       {session && (
         <Banner
-          text={`About your ${clockText(session.durationSec)} session on ${dayText(session.day)}`}
+          text={`About your ${lengthText(session.durationSec * 1000)} session on ${dayText(session.day)}`}
         />
       )}
       <Field

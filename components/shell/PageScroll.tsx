@@ -17,6 +17,8 @@ export function PageScroll({ className, children }: { className: string; childre
     TextInput.State.currentlyFocusedInput()?.measureLayout(
       content.current,
       (_x, top, _width, height) => {
+        // In a field taller than the page, the system keeps the caret in view.
+        if (height > layout.height) return;
         const y = Math.min(top - FIELD_MARGIN, top + height + FIELD_MARGIN - layout.height);
         scroller.current?.scrollTo({ y: Math.max(0, y) });
       },

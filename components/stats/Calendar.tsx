@@ -2,11 +2,13 @@ import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import { Text } from '@/components/ui/Text';
-import { dayText, WEEK_ORDER, weekdayInitial } from '@/lib/practice/days';
+import { dayText } from '@/lib/practice/dates';
+import { weekdayInitial, weekdaysFrom } from '@/lib/practice/days';
 import { calendarRows, type Period } from '@/lib/practice/periods';
 import { dayMark, type DayMark } from '@/lib/practice/progress';
 import type { SecondsByDay } from '@/lib/practice/streak';
 import { MARK_WORDS } from '@/lib/practice/words';
+import { useFirstWeekday } from '@/stores/deviceStore';
 import type { Day } from '@/types/records';
 
 /** Filled, ringed or bare, so that the marks differ by more than colour. */
@@ -28,7 +30,7 @@ function DayCell({ day, mark, isToday }: { day: Day; mark: DayMark; isToday: boo
     <View
       accessible
       role="img"
-      aria-label={`${dayText(day, 'd MMMM')}${isToday ? ', today' : ''}: ${MARK_WORDS[mark]}`}
+      aria-label={`${dayText(day, 'dayAndMonth')}${isToday ? ', today' : ''}: ${MARK_WORDS[mark]}`}
       className={twMerge('h-8 w-8 items-center justify-center rounded-full', CELL[mark])}
     >
       <Text
@@ -45,32 +47,35 @@ function DayCell({ day, mark, isToday }: { day: Day; mark: DayMark; isToday: boo
   );
 }
 
-export const Calendar = ({ month, today, seconds, goalMinutes }: Props) => (
-  <View className="gap-1.5">
-    <View aria-hidden className="flex-row">
-      {WEEK_ORDER.map((weekday) => (
-        <Text key={weekday} className="flex-1 text-center text-xs text-subtle">
-          {weekdayInitial(weekday)}
-        </Text>
-      ))}
-    </View>
-    {calendarRows(month).map((days, row) => (
-      <View key={row} className="flex-row">
-        {days.map((day, column) => (
-          <View key={column} className="flex-1 items-center">
-            {day && (
-              <DayCell
-                day={day}
-                mark={dayMark(seconds[day] ?? 0, goalMinutes)}
-                isToday={day === today}
-              />
-            )}
-          </View>
+export function Calendar({ month, today, seconds, goalMinutes }: Props) {
+  const firstWeekday = useFirstWeekday();
+  return (
+    <View className="gap-1.5">
+      <View aria-hidden className="flex-row">
+        {weekdaysFrom(firstWeekday).map((weekday) => (
+          <Text key={weekday} className="flex-1 text-center text-xs text-subtle">
+            {weekdayInitial(weekday)}
+          </Text>
         ))}
       </View>
-    ))}
-    <Text variant="subtle" className="mt-1 text-center">
-      Filled: goal met · Ringed: practised
-    </Text>
-  </View>
-);
+      {calendarRows(month, firstWeekday).map((days, row) => (
+        <View key={row} className="flex-row">
+          {days.map((day, column) => (
+            <View key={column} className="flex-1 items-center">
+              {day && (
+                <DayCell
+                  day={day}
+                  mark={dayMark(seconds[day] ?? 0, goalMinutes)}
+                  isToday={day === today}
+                />
+              )}
+            </View>
+          ))}
+        </View>
+      ))}
+      <Text variant="subtle" className="mt-1 text-center">
+        Filled: goal met · Ringed: practised
+      </Text>
+    </View>
+  );
+}

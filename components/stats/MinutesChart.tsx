@@ -1,15 +1,21 @@
-import { View } from 'react-native';
+import { useState } from 'react';
+import { View, type GestureResponderEvent } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
-import { twMerge } from 'tailwind-merge';
 
 import { Text } from '@/components/ui/Text';
-import { dayText, weekdayInitial, weekdayOf } from '@/lib/practice/days';
+import { dayText } from '@/lib/practice/dates';
+import { weekdayInitial, weekdayOf } from '@/lib/practice/days';
 import type { Period } from '@/lib/practice/periods';
 import { wholeMinutes, type SecondsByDay } from '@/lib/practice/streak';
 import { usePalette } from '@/lib/theme/usePalette';
-import { counted } from '@/utils/words';
+import type { Day } from '@/types/records';
+import { letNextTapCount } from '@/utils/doubleTap';
+import { practiceText } from '@/utils/words';
 
-const HEIGHT = 128;
+const HEIGHT = 140;
+/** Room above the tallest bar for its number. */
+const LABEL_HEIGHT = 18;
+const LABEL_WIDTH = 32;
 
 interface Props {
   period: Period;
@@ -17,64 +23,115 @@ interface Props {
   goalMinutes: number;
 }
 
+const barLabel = (seconds: number) => (seconds < 60 ? '<1' : String(wholeMinutes(seconds)));
+
+function DayLabels({ days }: { days: Day[] }) {
+  const isWeek = days.length === 7;
+  const shown = isWeek ? days : [days[0]!, days[Math.floor(days.length / 2)]!, days.at(-1)!];
+  return (
+    <View className={isWeek ? 'flex-row justify-around' : 'flex-row justify-between'}>
+      {shown.map((day) => (
+        <Text key={day} className="text-xs text-subtle">
+          {isWeek ? weekdayInitial(weekdayOf(day)) : Number(day.slice(8))}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
 export function MinutesChart({ period: { days, title }, seconds, goalMinutes }: Props) {
   const palette = usePalette();
-  const practised = days.filter((day) => seconds[day]);
-  const values = days.map((day) => seconds[day] ?? 0);
-  const top = Math.max(goalMinutes * 60 * 1.25, ...values);
-  const yOf = (value: number) => HEIGHT - (value / top) * HEIGHT;
-  const slot = 100 / days.length;
-  const total = wholeMinutes(values.reduce((sum, value) => sum + value, 0));
-  const spoken = practised.map(
-    (day) => `${dayText(day, 'EEEE d')}: ${counted(wholeMinutes(seconds[day]!), 'minute')}`,
-  );
+  const [width, setWidth] = useState(0);
+  const [touchedDay, setTouchedDay] = useState<Day>();
   const isWeek = days.length === 7;
+  const secondsOn = (day: Day) => seconds[day] ?? 0;
+  const readingOf = (day: Day) => `${dayText(day)}: ${practiceText(secondsOn(day))}`;
+
+  const most = Math.max(...days.map(secondsOn));
+  const top = Math.max(goalMinutes * 60 * 1.25, most);
+  const yOf = (value: number) =>
+    Math.min(HEIGHT - (value / top) * (HEIGHT - LABEL_HEIGHT), HEIGHT - 3);
   const goalY = yOf(goalMinutes * 60);
+  const slotPercent = 100 / days.length;
+  const totalSec = days.reduce((sum, day) => sum + secondsOn(day), 0);
+
+  // A month's bars are too close for a number each, so the tallest has one, or the one touched.
+  const practised = days.filter(secondsOn);
+  const touched = days.find((day) => day === touchedDay);
+  const singled = touched ?? practised.find((day) => secondsOn(day) === most);
+  const labelled = practised.filter((day) => isWeek || day === singled);
+
+  function readTouch({ nativeEvent }: GestureResponderEvent) {
+    letNextTapCount();
+    setTouchedDay(days[Math.floor((nativeEvent.locationX / width) * days.length)]);
+  }
 
   return (
     <View className="gap-2">
       <View
         accessible
         role="img"
-        aria-label={`Minutes a day, ${title}. ${spoken.join('. ') || 'No practice'}.`}
+        aria-label={`Minutes a day, ${title}. ${practised.map(readingOf).join('. ') || 'No practice'}.`}
         className="gap-1"
       >
-        <Svg width="100%" height={HEIGHT}>
-          {values.map((value, index) => {
-            const y = Math.min(yOf(value), HEIGHT - 3);
-            return (
+        <View
+          testID="stats-chart"
+          pointerEvents="box-only"
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          onStartShouldSetResponder={() => !isWeek}
+          onResponderRelease={readTouch}
+        >
+          <Svg width="100%" height={HEIGHT}>
+            <Line
+              x1="0"
+              x2="100%"
+              y1={goalY}
+              y2={goalY}
+              stroke={palette.outline}
+              strokeDasharray="4 4"
+            />
+            {days.map((day, index) => (
               <Rect
-                key={index}
-                x={`${(index + 0.2) * slot}%`}
-                width={`${slot * 0.6}%`}
-                y={y}
-                height={HEIGHT - y}
+                key={day}
+                x={`${(index + 0.2) * slotPercent}%`}
+                width={`${slotPercent * 0.6}%`}
+                y={yOf(secondsOn(day))}
+                height={HEIGHT - yOf(secondsOn(day))}
                 rx={isWeek ? 4 : 2}
-                fill={value > 0 ? palette.accent : palette.border}
+                fill={secondsOn(day) > 0 ? palette.accent : palette.border}
               />
-            );
-          })}
-          <Line
-            x1="0"
-            x2="100%"
-            y1={goalY}
-            y2={goalY}
-            stroke={palette.outline}
-            strokeDasharray="4 4"
-          />
-        </Svg>
-        <View className={twMerge('flex-row', isWeek ? 'justify-around' : 'justify-between')}>
-          {(isWeek ? days : [days[0]!, days[Math.floor(days.length / 2)]!, days.at(-1)!]).map(
-            (day) => (
-              <Text key={day} className="text-xs text-subtle">
-                {isWeek ? weekdayInitial(weekdayOf(day)) : dayText(day, 'd')}
+            ))}
+          </Svg>
+          {labelled.map((day) => (
+            <View
+              key={day}
+              className="absolute items-center"
+              style={{
+                width: LABEL_WIDTH,
+                top: yOf(secondsOn(day)) - LABEL_HEIGHT,
+                left: `${(days.indexOf(day) + 0.5) * slotPercent}%`,
+                marginLeft: -LABEL_WIDTH / 2,
+              }}
+            >
+              <Text
+                testID="stats-bar"
+                allowFontScaling={false}
+                className="bg-card px-0.5 text-[12px] font-medium leading-[16px]"
+              >
+                {barLabel(secondsOn(day))}
               </Text>
-            ),
-          )}
+            </View>
+          ))}
         </View>
+        <DayLabels days={days} />
       </View>
+      {!isWeek && (
+        <Text variant="label" className="text-center">
+          {touched ? readingOf(touched) : 'Tap a bar for its minutes'}
+        </Text>
+      )}
       <Text variant="subtle" className="text-center">
-        {total} min in all · dashed line: {goalMinutes} min goal
+        {practiceText(totalSec)} in all · dashed line: {goalMinutes} min goal
       </Text>
     </View>
   );

@@ -15,10 +15,12 @@ export const Input = ({ label, isInvalid, className, ...input }: Props) => (
     aria-invalid={isInvalid}
     placeholderTextColor={usePalette().subtle}
     textAlignVertical={input.multiline ? 'top' : 'center'}
+    // A long text grows the field, and the page scrolls.
+    scrollEnabled={input.multiline ? false : undefined}
     className={twMerge(
       'min-h-12 rounded-lg border bg-card px-3 py-2 text-base text-foreground ios:leading-tight',
       isInvalid ? 'border-danger' : 'border-outline',
-      input.multiline && 'h-40',
+      input.multiline && 'min-h-40 web:[field-sizing:content]',
       className,
     )}
     {...input}

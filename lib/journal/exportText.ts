@@ -1,13 +1,17 @@
-import { dayOf } from '@/lib/practice/days';
+import { wallClockOf } from '@/lib/practice/dates';
 import type { JournalEntry, Session } from '@/types/records';
 import { APP_NAME } from '@/utils/identity';
 import { newestFirst } from '@/utils/order';
-import { capitalised, clockText, timeOfDay } from '@/utils/words';
+import { capitalised, lengthText } from '@/utils/words';
 
 export const JOURNAL_HEADING = `${APP_NAME} journal`;
 
 export const moodAndStressText = ({ mood, stress }: JournalEntry) =>
   `${capitalised(mood)} · Stress ${stress} of 5`;
+
+/** The session may have been deleted since. */
+export const afterSessionText = (session: Session | undefined) =>
+  session ? `After a ${lengthText(session.durationSec * 1000)} session` : 'After a session';
 
 /** The whole journal as plain text, oldest first and drafts last, with the words exactly as written. */
 export function journalText(
@@ -16,12 +20,12 @@ export function journalText(
   sessionWithId: (id: string) => Session | undefined,
 ): string {
   function blockOf(entry: JournalEntry): string {
-    const at = new Date(entry.createdAt);
+    const { day, time } = wallClockOf(entry.createdAt, entry.utcOffsetMin);
     const session = entry.sessionId === null ? undefined : sessionWithId(entry.sessionId);
     const heading = [
-      `${dayOf(at)} ${timeOfDay(at.getHours(), at.getMinutes())}`,
+      `${day} ${time}`,
       moodAndStressText(entry),
-      ...(session ? [`After a ${clockText(session.durationSec)} session`] : []),
+      ...(session ? [afterSessionText(session)] : []),
     ];
     return `${heading.join(' · ')}\n${entry.text}\n`;
   }

@@ -1,12 +1,15 @@
-import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { Day } from '@/types/records';
 import { DAY_MS } from '@/utils/units';
 
-export const dayOf = (at: Date | number): Day => format(at, 'yyyy-MM-dd');
+export const dayOf = (at: Date | number): Day => formatISO(at, { representation: 'date' });
 
-export const utcOffsetMinAt = (ms: number) => Math.round(0 - new Date(ms).getTimezoneOffset());
+export function utcOffsetMinAt(ms: number): number {
+  const minutesBehind = Math.round(new Date(ms).getTimezoneOffset());
+  return minutesBehind === 0 ? 0 : -minutesBehind;
+}
 
 /** The day's first instant in the current zone. */
 export const startOf = (day: Day): Date => parseISO(day);
@@ -33,14 +36,11 @@ const WEEKDAY_NAMES = [
   'Saturday',
 ] as const;
 
-/** Weeks start on Monday. */
-export const WEEK_ORDER = [1, 2, 3, 4, 5, 6, 0];
+/** The seven weekdays in order, from `first`. 0 is Sunday. */
+export const weekdaysFrom = (first: number) => WEEKDAY_NAMES.map((_, index) => (first + index) % 7);
 
 export const weekdayOf = (day: Day) => new Date(day).getUTCDay();
 
 export const weekdayName = (weekday: number): string => WEEKDAY_NAMES[weekday]!;
 
 export const weekdayInitial = (weekday: number) => weekdayName(weekday).charAt(0);
-
-/** Formats with a date-fns pattern. */
-export const dayText = (day: Day, pattern = 'EEE d MMM yyyy') => format(startOf(day), pattern);

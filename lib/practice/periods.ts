@@ -3,7 +3,8 @@ import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 
 import type { Day } from '@/types/records';
 
-import { dayOf, daysFrom, dayText, shiftDay, startOf, WEEK_ORDER, weekdayOf } from './days';
+import { dayText } from './dates';
+import { dayOf, daysFrom, shiftDay, startOf, weekdayOf, weekdaysFrom } from './days';
 
 export type PeriodKind = 'week' | 'month';
 
@@ -12,24 +13,30 @@ export interface Period {
   days: Day[];
 }
 
-const placeInWeek = (day: Day) => WEEK_ORDER.indexOf(weekdayOf(day));
+const placeInWeek = (day: Day, firstWeekday: number) =>
+  weekdaysFrom(firstWeekday).indexOf(weekdayOf(day));
 
-/** The week or month that holds `today`, or the one `back` before it. */
-export function periodOf(kind: PeriodKind, today: Day, back = 0): Period {
-  if (kind === 'week') {
-    const monday = shiftDay(today, -placeInWeek(today) - 7 * back);
-    const title = `${dayText(monday, 'd MMM')} – ${dayText(shiftDay(monday, 6), 'd MMM yyyy')}`;
-    return { title, days: daysFrom(monday, 7) };
-  }
-  const first = addMonths(startOf(`${today.slice(0, 7)}-01`), -back);
-  const firstDay = dayOf(first);
-  return { title: dayText(firstDay, 'MMMM yyyy'), days: daysFrom(firstDay, getDaysInMonth(first)) };
+export function monthOf(day: Day): Period {
+  const first = `${day.slice(0, 7)}-01`;
+  return { title: dayText(first, 'month'), days: daysFrom(first, getDaysInMonth(startOf(first))) };
 }
 
+/** The week or month that holds `day`. */
+export function periodOf(kind: PeriodKind, day: Day, firstWeekday: number): Period {
+  if (kind === 'month') return monthOf(day);
+  const first = shiftDay(day, -placeInWeek(day, firstWeekday));
+  const title = `${dayText(first, 'dayAndMonth')} – ${dayText(shiftDay(first, 6), 'date')}`;
+  return { title, days: daysFrom(first, 7) };
+}
+
+/** The day that many weeks or months on. */
+export const stepped = (kind: PeriodKind, day: Day, by: number): Day =>
+  kind === 'week' ? shiftDay(day, 7 * by) : dayOf(addMonths(startOf(day), by));
+
 /** A month's days in rows of seven, with null for the cells outside it. */
-export function calendarRows({ days }: Period): (Day | null)[][] {
-  const lead = placeInWeek(days[0]!);
+export function calendarRows({ days }: Period, firstWeekday: number): (Day | null)[][] {
+  const lead = placeInWeek(days[0]!, firstWeekday);
   return Array.from({ length: Math.ceil((lead + days.length) / 7) }, (_, row) =>
-    WEEK_ORDER.map((_weekday, column) => days[row * 7 + column - lead] ?? null),
+    Array.from({ length: 7 }, (_cell, column) => days[row * 7 + column - lead] ?? null),
   );
 }

@@ -28,20 +28,23 @@ export function streakOn(
   earlier: Streak = NO_STREAK,
 ): Streak {
   const goalDays = Object.keys(days)
-    .filter((day) => day <= today && meetsGoal(days[day]!, goalMinutes))
+    .filter((day) => meetsGoal(days[day]!, goalMinutes))
     .sort();
 
-  let { current, longest } = earlier;
-  let last = earlier.lastDay === null ? -Infinity : dayNumber(earlier.lastDay);
+  let { current, longest, lastDay } = earlier;
+  let run = current;
+  let previous = lastDay === null ? -Infinity : dayNumber(lastDay);
   for (const day of goalDays) {
     const number = dayNumber(day);
-    current = number === last + 1 ? current + 1 : 1;
-    longest = Math.max(longest, current);
-    last = number;
+    run = number === previous + 1 ? run + 1 : 1;
+    previous = number;
+    // After a flight west, a day that was practised can lie ahead. It still counts for the longest.
+    longest = Math.max(longest, run);
+    if (day <= today) {
+      current = run;
+      lastDay = day;
+    }
   }
-  return {
-    current: last >= dayNumber(today) - 1 ? current : 0,
-    longest,
-    lastDay: goalDays.at(-1) ?? earlier.lastDay,
-  };
+  const isAlive = lastDay !== null && dayNumber(lastDay) >= dayNumber(today) - 1;
+  return { current: isAlive ? current : 0, longest, lastDay };
 }

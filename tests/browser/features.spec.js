@@ -70,7 +70,7 @@ test('a pattern can be duplicated, edited and deleted without changing past sess
   await expect(radio(page, /Classic.*5 min/)).toBeVisible();
 
   await page.goto('/stats');
-  await expect(shown(page, '5:00 · 18 cycles · 4-4-4-4')).toBeVisible();
+  await expect(shown(page, '5 min · 18 cycles · 4-4-4-4')).toBeVisible();
 });
 
 test('7. Journal', async ({ page }) => {
@@ -222,8 +222,10 @@ test('every widget state fits every size', async ({ page }) => {
 });
 
 test('a screen that throws offers a way back', async ({ page }) => {
-  await page.addInitScript(() => delete Date.prototype.toLocaleTimeString);
-  await open(page, { sessions: [sessionOn(TODAY, 300)] }, '/stats');
+  await open(page, { sessions: [sessionOn(TODAY, 300)] });
+  await page.getByTestId('home-start').waitFor();
+  await page.evaluate(() => (window.Intl = undefined));
+  await goToTab(page, 'Stats');
   await button(page, 'Back to Home').click();
   await expect(page.getByTestId('home-minutes')).toHaveText('5');
 });

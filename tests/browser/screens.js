@@ -1,7 +1,17 @@
 import { CLASSIC } from '../../lib/breathing/patterns';
 import { daysFrom, shiftDay } from '../../lib/practice/days';
 import { entryOn, sessionOn } from '../../scripts/history';
-import { button, field, holdSquareAt, open, openWith, shown, startSession, TODAY } from './app';
+import {
+  button,
+  field,
+  holdSquareAt,
+  NOW,
+  open,
+  openWith,
+  shown,
+  startSession,
+  TODAY,
+} from './app';
 
 const reminder = {
   updatedAt: CLASSIC.createdAt,
@@ -80,6 +90,10 @@ const afterBreathing =
     else await holdSquareAt(page, ms);
   };
 
+const WITH_DRAFT = {
+  ...FULL,
+  drafts: [{ ...FULL.journal[1], text: 'It went well, in the end.', updatedAt: NOW.toISOString() }],
+};
 const DIMMED = { ...FULL, settings: { ...FULL.settings, dimOn: true } };
 
 /** How to reach each screen, empty and full. */
@@ -124,6 +138,15 @@ export const SCREENS = {
   'journal-empty': at('/journal', {}, 'No entries yet'),
   journal: at('/journal', FULL, 'Window open'),
   entry: at(`/entry?id=${FULL.journal[1].id}`, FULL, 'Edit entry'),
+  'entry-with-draft': at(`/entry?id=${FULL.journal[1].id}`, WITH_DRAFT, 'Saved entry'),
+  draft: at(`/entry?draftId=${FULL.journal[1].id}`, WITH_DRAFT, 'unsaved changes'),
+  privacy: at('/privacy', {}, 'never reads'),
+  'goal-question': async (page) => {
+    await open(page, FULL, '/goals');
+    await field(page, 'Daily goal in minutes').fill('10');
+    await button(page, 'Save goal').click();
+    await page.getByRole('alertdialog').waitFor();
+  },
   'goals-empty': at('/goals', {}, 'No reminders yet'),
   goals: at('/goals', FULL, 'saved but disabled'),
   'reminder-time': at('/reminder', {}, 'Days'),

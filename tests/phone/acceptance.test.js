@@ -216,7 +216,7 @@ test('11. Offline', async () => {
   await tap('summary-save');
   await tap('Settings');
   await tap('Achievements');
-  expect(shows('Earned Mon 15 Mar 2027')).toBe(true);
+  expect(shows('Earned Mon, Mar 15, 2027')).toBe(true);
   await tap('Leaderboard');
   expect(shows('Unavailable offline')).toBe(true);
   await setOnline(true);

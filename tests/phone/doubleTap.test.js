@@ -58,5 +58,5 @@ test('a double tap on Start does not pause, but a quick tap elsewhere does', asy
 test('quick taps on a control that steps all count', async () => {
   await tap('Stats');
   await doubleTap(/^Previous week/, /^Previous week/);
-  expect(shows(/(^| )1 Mar|Feb 28/)).toBe(true);
+  expect(shows(/^Feb 28/)).toBe(true);
 });

@@ -85,7 +85,9 @@ test.each([
   store();
   await launch('boxbreath://settings');
   await tap('Health sync');
-  expect([shows(message), stored('settings')[0].healthSyncOn]).toEqual([true, false]);
+  expect(shows(message)).toBe(true);
+  expect(shows('Open settings')).toBe(phone.health.available);
+  expect(stored('settings')[0].healthSyncOn).toBe(false);
 });
 
 test('access withdrawn in system settings turns it off', async () => {

@@ -33,7 +33,7 @@ test('a note from Summary is linked to its session, and outlives it', async () =
   await pass(40_500);
   await tap('session-stop');
   await tap('Add journal note');
-  expect(shows(/About your 0:40 session/)).toBe(true);
+  expect(shows(/About your 40 s session/)).toBe(true);
   await type('Note', 'Steadier');
   await tap('journal-save');
   expect([isOn('summary-save'), shows('Edit journal note')]).toEqual([true, true]);
@@ -176,4 +176,15 @@ test('eight drafts that each grow to 100,000 Chinese characters make no key of 1
   const largest = Math.max(...phone.writes.map(({ text }) => Buffer.byteLength(text ?? '')));
   expect(largest).toBeLessThan(1_000_000);
   expect(stored('drafts').map(({ text }) => text.length)).toEqual(Array(8).fill(100_000));
+});
+
+test('a saved entry is visible at once, whatever the filter', async () => {
+  store({ journal: [entryOn(TODAY, 'Old words', { mood: 'tired' })] });
+  await launch('boxbreath://journal');
+  await tap('Tired');
+  await type('Search the journal', 'old');
+  await tap('journal-new');
+  await type('Note', 'New words');
+  await tap('journal-save');
+  expect(shows('New words')).toBe(true);
 });

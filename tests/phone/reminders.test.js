@@ -5,13 +5,16 @@ import {
   launch,
   newProcess,
   pass,
+  screen,
   setAppState,
   shows,
   store,
   stored,
   tap,
+  type,
 } from '../support/app';
 import { moveTo, switchLocation } from '../support/phone/reminders';
+import { after } from '../support/phone/state';
 
 const MON_TO_SAT = { kind: 'time', label: '', time: '07:30', weekdays: [1, 2, 3, 4, 5, 6] };
 const HERE = {
@@ -23,6 +26,11 @@ const HERE = {
   trigger: 'enter',
 };
 
+const tenOf = (reminder) =>
+  Array.from({ length: 10 }, (_, index) => ({
+    ...reminder,
+    ...(reminder.time ? { time: `1${index}:00` } : { radiusM: 300 + index }),
+  }));
 const triggers = () => [...phone.pending.values()].map(({ trigger }) => trigger);
 const leave = () => moveTo(51.6, -0.12);
 const arrive = () => moveTo(51.5, -0.12);
@@ -71,7 +79,7 @@ test('launch cancels orphans and completes a half-scheduled reminder', async () 
 });
 
 test('past iOS’s 64 pending, a reminder is refused with the reason', async () => {
-  const app = await withReminders(...Array(10).fill(MON_TO_SAT));
+  const app = await withReminders(...tenOf(MON_TO_SAT));
   const refusal = await app.saveReminder(MON_TO_SAT);
   await pass(0);
   expect(refusal).toEqual(IS_IOS ? expect.stringMatching(/at most 64.*would make 66/) : null);
@@ -131,7 +139,7 @@ test('"while in use" is not enough, and losing "always" stops the monitoring', a
 });
 
 test('an eleventh place is refused, and deleting the last stops the monitoring', async () => {
-  const app = await withReminders(...Array(10).fill(HERE));
+  const app = await withReminders(...tenOf(HERE));
   expect(await app.saveReminder(HERE)).toMatch(/at most 10 location reminders/);
   expect(phone.regions.list).toHaveLength(10);
   await act(() => app.reminders.all().forEach(({ id }) => app.reminders.remove(id)));
@@ -207,4 +215,71 @@ test('a change of time zone schedules each notification again', async () => {
   expect([...phone.pending.values()].filter((each) => !before.includes(each))).toEqual([]);
   await inSystemSettings(() => setTimeZone('America/New_York'));
   expect([...phone.pending.values()].filter((each) => !before.includes(each))).toHaveLength(6);
+});
+
+async function openReminders() {
+  await launch('boxbreath://settings');
+  await tap('Goals & reminders');
+}
+
+test('a reminder that waits for permission looks on, can be switched off, and then stays off', async () => {
+  phone.answers.notifications = false;
+  await withReminders(MON_TO_SAT);
+  await openReminders();
+  const toggle = () => screen().getByLabelText(/^Reminder: /);
+  expect(toggle().props.accessibilityState.checked).toBe(true);
+  await tap(/^Reminder: /);
+  await inSystemSettings(() => (phone.granted.notifications = true));
+  expect(toggle().props.accessibilityState.checked).toBe(false);
+  expect(phone.pending.size).toBe(0);
+});
+
+test('without Pro a place does not run, and says why', async () => {
+  const app = await withReminders(HERE);
+  await act(() => app.changeSettings({ proUnlocked: false }));
+  await openReminders();
+  expect(shows(/^Inactive: needs Pro/)).toBe(true);
+  expect(phone.regions).toBeNull();
+});
+
+test('reminders are listed by time, and an exact duplicate is refused', async () => {
+  const app = await withReminders(HERE, { ...MON_TO_SAT, time: '21:00' }, MON_TO_SAT);
+  expect(await app.saveReminder({ ...MON_TO_SAT, weekdays: [6, 5, 4, 3, 2, 1] })).toMatch(
+    /already have/,
+  );
+  await openReminders();
+  const titles = screen()
+    .getAllByLabelText(/^Reminder: /)
+    .map(({ props }) => props.accessibilityLabel);
+  expect(titles.join()).toMatch(/^[^,]*7:30[^,]*,[^,]*9:00[^,]*,[^,]*Office$/);
+});
+
+test('the limit of ten places is told before the form is filled in', async () => {
+  await withReminders(...tenOf(HERE));
+  await openReminders();
+  await tap('New reminder');
+  await tap('At a place');
+  expect(shows(/at most 10 location reminders/)).toBe(true);
+  expect(shows('Radius in metres')).toBe(false);
+});
+
+test('the coordinates that were read show under the field', async () => {
+  await withReminders();
+  await openReminders();
+  await tap('New reminder');
+  await tap('At a place');
+  await type('Place', 'google.com/maps/search/48.8584,+2.2945');
+  expect(shows('Read as 48.8584, 2.2945')).toBe(true);
+});
+
+test('Save, then Discard during a slow permission prompt, saves nothing', async () => {
+  await withReminders();
+  await openReminders();
+  phone.beforeAnswering = () => after(5000);
+  await tap('New reminder');
+  await type('Label', 'Oops');
+  for (const name of ['Save', 'Back', 'Discard']) await tap(name);
+  await pass(6000);
+  expect(stored('reminders')).toEqual([]);
+  expect(shows('No reminders yet')).toBe(true);
 });

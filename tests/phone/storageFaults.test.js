@@ -236,7 +236,7 @@ test('a screen that throws offers a way back', async () => {
   store({ sessions: OLD });
   await launch();
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  jest.spyOn(Date.prototype, 'toLocaleTimeString').mockImplementation(diskFull);
+  jest.spyOn(Intl, 'DateTimeFormat').mockImplementation(diskFull);
   await tap('Stats');
   expect(shows('This screen could not be shown')).toBe(true);
   await tap('Back to Home');

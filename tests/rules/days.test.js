@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { monthlyChallenge } from '@/lib/practice/achievements';
 import { dayOf, daysFrom, shiftDay, startOf } from '@/lib/practice/days';
-import { calendarRows, periodOf } from '@/lib/practice/periods';
+import { calendarRows, periodOf, stepped } from '@/lib/practice/periods';
 import { progressOn } from '@/lib/practice/progress';
 import { NO_STREAK, secondsByDay, streakOn } from '@/lib/practice/streak';
 import { sessionOn } from '@/scripts/history';
@@ -67,12 +67,12 @@ test('the streak equals a count backwards from today', () => {
   );
 });
 
-test('weeks run from Monday, and months page back from a 31st', () => {
-  expect(periodOf('week', '2027-01-03').days).toEqual(daysFrom('2026-12-28', 7));
-  const february = periodOf('month', '2028-03-31', 1);
+test('weeks run from the first weekday, and months page back from a 31st', () => {
+  expect(periodOf('week', '2027-01-03', 1).days).toEqual(daysFrom('2026-12-28', 7));
+  const february = periodOf('month', stepped('month', '2028-03-31', -1), 1);
   expect([february.title, february.days.length]).toEqual(['February 2028', 29]);
-  expect(calendarRows(february)[0]).toEqual([null, ...daysFrom('2028-02-01', 6)]);
-  expect(calendarRows(february).flat().filter(Boolean)).toEqual(february.days);
+  expect(calendarRows(february, 1)[0]).toEqual([null, ...daysFrom('2028-02-01', 6)]);
+  expect(calendarRows(february, 1).flat().filter(Boolean)).toEqual(february.days);
 });
 
 test('the monthly challenge counts this month’s practice days', () => {

@@ -20,11 +20,17 @@ test.each([
   ['سَلام', 'سلام'],
   ['(50%) c++ [a] \\', '(50%) c++ [a] \\'],
   ['calm ❤️', '❤'],
+  ['„ruhig“', '"ruhig"'],
+  ['«calme» ‹x›', '"calme" \'x\''],
+  ['"still"', '„still“'],
+  ['4–7—8 self‑care', '4-7-8 self-care'],
+  ['A walk', 'CALM walk'],
 ])('%j is found by %j', (text, query) => expect(finds(text, query)).toBe(true));
 
 test.each([
   ['anything', '.*'],
   ['abc', 'a.c'],
+  ['A walk', 'tired'],
   ['かき', 'がき'],
   ['काम', 'कम'],
   ['slow breath', 'slow fast'],
@@ -52,7 +58,7 @@ test('the export is oldest first, in local time, with the words as written', () 
       '2027-03-14 00:01 · Tired · Stress 5 of 5',
       'Früher',
       '',
-      '2027-03-15 00:01 · Calm · Stress 2 of 5 · After a 5:04 session',
+      '2027-03-15 00:01 · Calm · Stress 2 of 5 · After a 5 min 4 s session',
       '=1+1 <b>深呼吸</b> 🙂',
       'second line',
       '',

@@ -58,6 +58,10 @@ jest.mock('@react-native-community/datetimepicker', () => {
   const dismiss = async () => open(null);
   return { __esModule: true, default: open, DateTimePickerAndroid: { open, dismiss } };
 });
+// Both systems count from 1 for Sunday.
+jest.mock('expo-localization', () => ({
+  getCalendars: () => [{ firstWeekday: global.phone.firstWeekday }],
+}));
 jest.mock('expo-font', () => ({ isLoaded: () => true }));
 
 // The motion itself is tested in the browser.

@@ -16,6 +16,7 @@ export const newPhone = () => ({
   root: null,
   appState: 'active',
   online: true,
+  firstWeekday: 1,
   /** The link that began the task in Recents, and the latest one that this process was given. */
   taskLink: null,
   latestLink: null,
@@ -30,6 +31,8 @@ export const newPhone = () => ({
   hasActivity: true,
   /** What the user answers when asked, and what has been granted. */
   answers: { notifications: true, location: true, alwaysLocation: true, health: true },
+  /** May return a promise, for a user who takes their time over a prompt. */
+  beforeAnswering: () => {},
   granted: {},
   asked: [],
   pending: new Map(),

@@ -11,8 +11,10 @@ export function notifications() {
     setNotificationChannelAsync: async (id) => void phone.channels.add(id),
     getPermissionsAsync: async () => ({ granted: !!phone.granted.notifications }),
     // Android 13 shows no prompt until a channel exists.
-    requestPermissionsAsync: async () =>
-      isIos() || phone.channels.size > 0 ? ask('notifications') : { granted: false },
+    async requestPermissionsAsync() {
+      await phone.beforeAnswering();
+      return isIos() || phone.channels.size > 0 ? ask('notifications') : { granted: false };
+    },
 
     async scheduleNotificationAsync({ identifier = 'generated', content, trigger }) {
       // The library's own validation, which refuses a weekday outside 1 to 7.

@@ -1,0 +1,62 @@
+import { memo } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { countsText } from '@/lib/breathing/patterns';
+import { dayText, wallClockOf, whenText } from '@/lib/practice/dates';
+import { journal } from '@/stores/journalStore';
+import { askUser } from '@/stores/questionStore';
+import { deleteSession, sessions } from '@/stores/sessionStore';
+import type { Session } from '@/types/records';
+import { counted, lengthText } from '@/utils/words';
+
+/** A session from format 1 has no zone. If it was on another day here, its time is not known. */
+function titleOf({ day, startedAt, utcOffsetMin }: Session): string {
+  const isSameDay = wallClockOf(startedAt, utcOffsetMin).day === day;
+  return isSameDay ? whenText(startedAt, utcOffsetMin) : dayText(day);
+}
+
+const detailOf = ({ durationSec, cycles, patternSnapshot, calmRating }: Session) =>
+  [
+    lengthText(durationSec * 1000),
+    counted(cycles, 'cycle'),
+    countsText(patternSnapshot),
+    ...(calmRating === null ? [] : [`Calm ${calmRating} of 5`]),
+  ].join(' · ');
+
+async function confirmDelete(session: Session) {
+  const hasNote = journal.all().some(({ sessionId }) => sessionId === session.id);
+  const sentences = [
+    `${titleOf(session)}. Your streak may change.`,
+    session.healthSampleId && 'Its health sample goes with it.',
+    hasNote && 'Its journal note stays.',
+  ];
+  const isConfirmed = await askUser({
+    title: 'Delete this session?',
+    text: sentences.filter(Boolean).join(' '),
+    confirmLabel: 'Delete',
+  });
+  if (isConfirmed) void deleteSession(sessions.find(session.id) ?? session);
+}
+
+export const SessionCard = memo(function SessionCard({ session }: { session: Session }) {
+  const title = titleOf(session);
+  return (
+    <Card className="mt-2 p-0">
+      <Row
+        title={title}
+        detail={detailOf(session)}
+        aside={
+          <Button
+            size="icon"
+            variant="quiet"
+            icon="trash-2"
+            label={`Delete the session of ${title}`}
+            onPress={() => confirmDelete(session)}
+          />
+        }
+      />
+    </Card>
+  );
+});
