@@ -3,8 +3,8 @@ import type { AddressInfo } from 'node:net';
 import sirv from 'sirv';
 
 /** Serves the production web build on a free loopback port. */
-export async function serveBuild() {
-  const server = createServer(sirv('dist', { single: true }));
+export async function serveBuild(folder = 'dist') {
+  const server = createServer(sirv(folder, { single: true }));
   await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
   const { port } = server.address() as AddressInfo;
   return { url: `http://127.0.0.1:${port}`, close: () => void server.close() };

@@ -1,28 +1,27 @@
-import { daysFrom, shiftDay } from '../../lib/practice/days';
-import { sessionOn } from '../../scripts/history';
+import { sessionOn, yearsOfPractice } from '../../scripts/history';
 import { button, expect, open, shown, test, TODAY } from './app';
 
 test('deleting far down keeps the place in the list', async ({ page }) => {
-  const sessions = daysFrom(shiftDay(TODAY, -199), 200).map((day, index) => ({
-    ...sessionOn(day, 304),
-    calmRating: index % 3 === 0 ? 4 : null,
-  }));
-  await open(page, { sessions }, '/stats');
+  await open(page, { sessions: yearsOfPractice(1, 3, TODAY).sessions }, '/stats');
   await page.getByTestId('stats-sessions').hover();
-  const bin = button(page, /^Delete the session of .* 12 Dec 2026/);
-  while ((await bin.count()) === 0) {
+  for (let turn = 0; turn < 60; turn += 1) {
     await page.mouse.wheel(0, 600);
-    await page.waitForTimeout(100);
+    await page.waitForTimeout(80);
   }
-  await bin.evaluate((element) => element.scrollIntoView({ block: 'center' }));
-  await page.waitForTimeout(500);
-  const above = shown(page, / 13 Dec 2026/);
-  const { y } = await above.boundingBox();
-  await bin.click();
+  await page.waitForTimeout(800);
+  const binsInView = () =>
+    button(page, /^Delete the session/).evaluateAll((bins) =>
+      bins
+        .map((bin) => ({ name: bin.ariaLabel, y: Math.round(bin.getBoundingClientRect().y) }))
+        .filter(({ y }) => y > 100 && y < 700),
+    );
+
+  const [first, , third] = await binsInView();
+  await button(page, third.name).click();
   await button(page, 'Delete').click();
-  await expect(bin).toHaveCount(0);
-  await page.waitForTimeout(500);
-  expect((await above.boundingBox()).y).toBeCloseTo(y, -1);
+  await expect(button(page, third.name)).toHaveCount(0);
+  await page.waitForTimeout(800);
+  expect((await binsInView())[0]).toEqual(first);
 });
 
 test('the editor grows with a long text', async ({ page }) => {
