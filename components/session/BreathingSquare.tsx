@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
@@ -65,7 +65,8 @@ function Layers(props: Props & { isRunning: boolean; mayMove: boolean }) {
 
 export const BreathingSquare = memo(function BreathingSquare({ timeline, size }: Props) {
   const mayMove = !useReduceMotion();
-  const running = useLiveSession(({ live }) => isRunning(live));
+  // Deferred, so that building the animations does not hold up the phase's label.
+  const running = useDeferredValue(useLiveSession(({ live }) => isRunning(live)));
   // A new key starts the layers afresh from the clock: at the start, a pause and a resume.
   const key = `${running} ${mayMove} ${size}`;
   return (

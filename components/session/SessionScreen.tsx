@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
-import { isRunning, useLiveSession } from '@/stores/liveSessionStore';
+import { useLiveSession } from '@/stores/liveSessionStore';
 import { changeSettings, useSetting } from '@/stores/settingsStore';
 
 import { Controls } from './Controls';
@@ -19,9 +19,9 @@ export function SessionScreen() {
   useSessionLifecycle();
   const insets = useSafeAreaInsets();
   const isDim = useSetting('dimOn');
-  const running = useLiveSession(({ live }) => isRunning(live));
+  const isPaused = useLiveSession(({ live }) => live?.status === 'paused');
   const [showsSound, setShowsSound] = useState(false);
-  const { isResting, wake } = useResting(isDim && running && !showsSound);
+  const { isResting, wake } = useResting(isDim && !isPaused && !showsSound);
 
   /** It only listens, so the touch still reaches the control under it. */
   function noteTouch() {

@@ -16,8 +16,8 @@ import {
 export function useSessionLifecycle() {
   const isFocused = useIsFocused();
   const inFront = useDevice((state) => state.inFront);
-  const isOpen = useLiveSession(({ live }) => live !== null);
-  const isWaiting = useLiveSession(({ live }) => live?.status === 'waiting');
+  // Each session has its own. Watching the status would render the whole screen at the first cue.
+  const timeline = useLiveSession(({ live }) => live?.timeline);
 
   useLayoutEffect(() => {
     openSession();
@@ -30,16 +30,17 @@ export function useSessionLifecycle() {
   }, []);
 
   useEffect(() => {
+    const isWaiting = useLiveSession.getState().live?.status === 'waiting';
     if (!isWaiting || !isFocused || !inFront) return;
     const frame = requestAnimationFrame(runSession);
     return () => cancelAnimationFrame(frame);
-  }, [isWaiting, isFocused, inFront]);
+  }, [timeline, isFocused, inFront]);
 
   useEffect(() => {
     if (!isFocused) pauseSession();
     // Asked afresh: on the first render the session is not open yet.
     else if (!useLiveSession.getState().live) router.replace('/summary');
-  }, [isOpen, isFocused]);
+  }, [timeline, isFocused]);
 
   useEffect(() => {
     if (Platform.OS !== 'android' || !isFocused) return;

@@ -1,6 +1,6 @@
 import type { Tabs } from 'expo-router';
 import type { ComponentProps } from 'react';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -12,6 +12,9 @@ export const TABS: { name: string; title: string; icon: IconName }[] = [
   { name: 'journal', title: 'Journal', icon: 'book-open' },
   { name: 'settings', title: 'Settings', icon: 'settings' },
 ];
+
+/** VoiceOver gives a view with the role 'tab' no trait at all. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 type Props = Parameters<NonNullable<ComponentProps<typeof Tabs>['tabBar']>>[0];
 
@@ -26,7 +29,7 @@ export const TabBar = ({ state, navigation, insets }: Props) => (
       return (
         <Pressable
           key={name}
-          role="tab"
+          role={TAB_ROLE}
           aria-label={title}
           aria-selected={selected}
           onPress={() => navigation.navigate(name)}
