@@ -1,10 +1,12 @@
 import * as fc from 'fast-check';
 
+import { CLASSIC } from '@/lib/breathing/patterns';
 import { createLocalSyncBackend } from '@/lib/services/sync/local';
 import { sharedPart, supersedes } from '@/lib/sync/merge';
 import { entryOn, sessionOn } from '@/scripts/history';
 
 import { act, boot, HOUR, pass, setOnline, START, store, stored, TODAY } from '../support/app';
+import { newPhone } from '../support/phone/newPhone';
 
 jest.mock('@/lib/services/sync', () => ({
   get syncBackend() {
@@ -20,7 +22,6 @@ async function twoDevices() {
     jest.resetModules();
     const app = {
       ...require('@/stores/allData'),
-      ...require('@/stores/collections'),
       ...require('@/stores/deviceStore'),
       ...require('@/stores/journalStore'),
       ...require('@/stores/sessionStore'),
@@ -32,8 +33,10 @@ async function twoDevices() {
   return devices;
 }
 
+const SYNCED = ['sessions', 'journal', 'patterns', 'reminders', 'badges', 'goal'];
+
 const contentOf = (app) =>
-  app.SYNCED_COLLECTIONS.map((table) =>
+  [app.journal, app.goal].map((table) =>
     table
       .all()
       .map(sharedPart)
@@ -80,6 +83,48 @@ test('two devices converge on the latest edit, after any order of edits, deletes
   );
 });
 
+test('every kind of record reaches a second device, and settings and drafts do not', async () => {
+  store({
+    settings: { cloudSyncOn: true, proUnlocked: true, hapticsOn: false },
+    sessions: [sessionOn(TODAY, 300)],
+    journal: [entryOn(TODAY, 'Words')],
+    drafts: [entryOn('2027-03-14', 'Not finished')],
+    patterns: [{ ...CLASSIC, id: 'own', name: 'Own', isBuiltIn: false }],
+  });
+  const first = await boot();
+  await act(() => first.changeGoal(3));
+  await act(() => first.saveReminder({ kind: 'time', label: 'Up', time: '07:30', weekdays: [1] }));
+  const { changes } = await global.cloud.pull(null);
+  expect(new Set(changes.map(({ table }) => table))).toEqual(new Set(SYNCED));
+
+  global.phone = newPhone();
+  store({ settings: { cloudSyncOn: true } });
+  const second = await boot();
+  expect(Object.fromEntries(SYNCED.map((table) => [table, stored(table)]))).toMatchObject({
+    sessions: [{ durationSec: 300 }],
+    journal: [{ text: 'Words' }],
+    patterns: [{ name: 'Own' }],
+    reminders: [{ label: 'Up' }],
+    badges: [{ code: 'first-session' }],
+    goal: [{ dailyMinutes: 3 }],
+  });
+  expect(second.settings.get()).toMatchObject({ proUnlocked: false, hapticsOn: true });
+});
+
+test('with the switch off nothing is sent or taken, until it is turned on', async () => {
+  store({ journal: [entryOn(TODAY, 'Here')] });
+  await global.cloud.push([{ table: 'journal', row: entryOn('2027-03-14', 'Elsewhere') }]);
+  const app = await boot();
+  const textsHere = () => stored('journal').map(({ text }) => text);
+  const textsThere = async () => (await global.cloud.pull(null)).changes.map(({ row }) => row.text);
+  expect(textsHere()).toEqual(['Here']);
+  expect(await textsThere()).toEqual(['Elsewhere']);
+
+  await act(() => app.changeSettings({ cloudSyncOn: true }));
+  expect(textsHere()).toEqual(['Here', 'Elsewhere']);
+  expect(await textsThere()).toEqual(['Elsewhere', 'Here']);
+});
+
 test('changes queue offline, device fields stay behind, and an emptied backend deletes nothing', async () => {
   const session = { ...sessionOn(TODAY, 300), healthSynced: true, healthSampleId: 'sample' };
   store({ settings: { cloudSyncOn: true }, sessions: [session] });
@@ -94,7 +139,8 @@ test('changes queue offline, device fields stay behind, and an emptied backend d
 
   await global.cloud.clear();
   await setOnline(true);
-  expect([app.sessions.all(), (await held()).length]).toEqual([[session], 1]);
+  expect(app.sessions.all()).toEqual([session]);
+  expect(await held()).toHaveLength(1);
 });
 
 test('what arrives is validated, keeps this device’s fields, and reaches the widget', async () => {
@@ -117,7 +163,8 @@ test('what arrives is validated, keeps this device’s fields, and reaches the w
 test('on a tie a deletion wins, and tombstones go after 30 days', async () => {
   const entry = entryOn(TODAY, 'Words');
   const tombstone = { id: entry.id, updatedAt: entry.updatedAt, deleted: true };
-  expect([supersedes(tombstone, entry), supersedes(entry, tombstone)]).toEqual([true, false]);
+  expect(supersedes(tombstone, entry)).toBe(true);
+  expect(supersedes(entry, tombstone)).toBe(false);
 
   store({ settings: { cloudSyncOn: true }, journal: [tombstone] });
   for (const [days, count] of [
@@ -126,9 +173,7 @@ test('on a tie a deletion wins, and tombstones go after 30 days', async () => {
   ]) {
     jest.setSystemTime(START + days * 24 * HOUR);
     await boot();
-    expect([stored('journal').length, (await global.cloud.pull(null)).changes.length]).toEqual([
-      count,
-      count,
-    ]);
+    expect(stored('journal')).toHaveLength(count);
+    expect((await global.cloud.pull(null)).changes).toHaveLength(count);
   }
 });

@@ -1,31 +1,33 @@
-import formatOne from '../fixtures/format-1.json';
-import { launch, textOf } from '../support/app';
+import { readFileSync } from 'node:fs';
 
-// The fixture is what the first release wrote, killed mid-session. It is never regenerated:
-// a later format adds a fixture of its own, and this one goes on having to open.
-test('format 1 opens whole', async () => {
-  phone.disk = new Map(Object.entries(formatOne));
+import formatOne from '../fixtures/format-1.json';
+import formatTwo from '../fixtures/format-2.json';
+import { launch, pass, store, tap, textOf } from '../support/app';
+
+// Each fixture is what a release wrote after the same two days of use. None is ever regenerated:
+// a later format adds fixtures of its own, and these go on having to open.
+const BACKUP_OF_FORMAT_TWO = readFileSync('tests/fixtures/backup-format-2.json', 'utf8');
+
+/** Opens a disk whose app was killed mid-session. */
+function openFixture(keys) {
+  phone.disk = new Map(Object.entries(keys));
   phone.granted = { notifications: true, alwaysLocation: true, health: true };
   jest.setSystemTime(new Date(2027, 2, 16, 20));
-  const app = await launch();
+  return launch();
+}
 
-  expect(app.useStorage.getState()).toMatchObject({ damageFound: false, readFailed: false });
-  expect([textOf('home-minutes'), textOf('home-streak')]).toEqual(['2', '2-day streak']);
-  expect(app.sessions.all()).toMatchObject([
-    { day: '2027-03-15', durationSec: 180, cycles: 9, calmRating: 4, healthSynced: true },
-    { day: '2027-03-16', durationSec: 133, cycles: 7, completed: false },
-  ]);
-  expect(app.sessions.tombstones()).toHaveLength(1);
+function expectFirstDay(app) {
+  const [session] = app.sessions.all();
+  expect(session).toMatchObject({ day: '2027-03-15', durationSec: 180, calmRating: 4 });
   expect(app.journal.all()).toMatchObject([
     {
       text: 'Ruhe, "calm", 深呼吸 🙂\nSecond line',
       mood: 'focused',
       stress: 2,
-      sessionId: app.sessions.all()[0].id,
+      sessionId: session.id,
     },
   ]);
   expect(app.drafts.all()).toMatchObject([{ text: 'Not finished' }]);
-  expect(app.patterns.find('classic')).toMatchObject({ secondsPerCount: 1.25, endValue: 3 });
   expect(app.defaultPattern()).toMatchObject({
     name: 'Sleep',
     hold1: 7,
@@ -39,13 +41,54 @@ test('format 1 opens whole', async () => {
   ]);
   expect(app.badges.all()).toMatchObject([{ code: 'first-session', reportedToNetwork: true }]);
   expect(app.goal.get().dailyMinutes).toBe(2);
+  expect(app.settings.get()).toMatchObject({ gameOn: true, musicVolume: 0.75 });
+}
+
+function expectBothDays(app) {
+  expectFirstDay(app);
+  expect(app.useStorage.getState()).toMatchObject({ damageFound: false, readFailed: false });
+  expect(textOf('home-minutes')).toBe('2');
+  expect(textOf('home-streak')).toBe('2-day streak');
+  expect(app.sessions.all()).toMatchObject([
+    { healthSynced: true },
+    { day: '2027-03-16', durationSec: 133, cycles: 7, completed: false },
+  ]);
+  expect(app.sessions.tombstones()).toHaveLength(1);
+  expect(app.settings.get()).toMatchObject({ proUnlocked: true, healthSyncOn: true });
+}
+
+test('format 1 opens whole', async () => {
+  const app = await openFixture(formatOne);
+  expectBothDays(app);
+  expect(app.sessions.all()[0]).toMatchObject({ cycles: 9, utcOffsetMin: null });
+  expect(app.patterns.find('classic')).toMatchObject({ secondsPerCount: 1.25, endValue: 3 });
+  expect(app.settings.get()).toMatchObject({ cueSound: 'tones', musicOn: true });
+});
+
+test('format 2 opens whole', async () => {
+  const app = await openFixture(formatTwo);
+  expectBothDays(app);
+  expect(app.sessions.all()[0]).toMatchObject({ cycles: 11, utcOffsetMin: 60 });
   expect(app.settings.get()).toMatchObject({
-    proUnlocked: true,
-    gameOn: true,
-    cueSound: 'tones',
-    musicVolume: 0.75,
-    healthSyncOn: true,
+    cueSound: 'voice',
+    musicOn: false,
+    dimOn: true,
+    lastBackupAt: '2027-03-15T08:03:49.400Z',
+    wasHabitOffered: true,
   });
+});
+
+test('a backup of format 2 restores whole', async () => {
+  store({ settings: { proUnlocked: true } });
+  jest.setSystemTime(new Date(2027, 2, 16, 20));
+  const app = await launch('boxbreath://settings');
+  phone.pickedFile = BACKUP_OF_FORMAT_TWO;
+  await tap('backup-import');
+  await pass(300);
+  await tap('backup-confirm');
+  await pass(300);
+  expectFirstDay(app);
+  expect(app.settings.get()).toMatchObject({ cueSound: 'voice', musicOn: false, dimOn: true });
 });
 
 test('format 1 is opened without a write of its own, and no key is set aside', async () => {

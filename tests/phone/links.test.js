@@ -9,6 +9,7 @@ import {
   openLink,
   pass,
   resetTimers,
+  screen,
   setAppState,
   shows,
   store,
@@ -62,6 +63,15 @@ test.each(['cold', 'warm'])('the safety notice comes before a %s Start', async (
   await tap('session-stop');
   await tap('summary-save');
   expect(isOn('home-start')).toBe(true);
+});
+
+test('a cold Start builds Home only once the session is over', async () => {
+  store({});
+  await launch(START_LINK);
+  const home = () => screen().queryByTestId('home-start', { includeHiddenElements: true });
+  expect(home()).toBeNull();
+  await tap('session-stop');
+  expect(home()).not.toBeNull();
 });
 
 test('the clock starts only once the screen is visible', async () => {

@@ -76,6 +76,14 @@ test('leaving the app pauses all of it, and it resumes mid-phase without the pau
   expect(phone.awake).toBe(false);
 });
 
+test('a kill in the middle of a long phase loses at most five seconds', async () => {
+  await running({ patterns: [{ ...CLASSIC, inhale: 20, secondsPerCount: 3 }] });
+  await pass(59_000);
+  await boot();
+  const [{ durationSec }] = stored('sessions');
+  expect(durationSec).toBeGreaterThanOrEqual(54);
+});
+
 test('changing the phone’s clock changes nothing', async () => {
   await running();
   await pass(10_000);
