@@ -1,9 +1,12 @@
-import { usePathname } from 'expo-router';
+import { useNavigationState } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
 /** When a link opens the app on a session, what lies beneath it is built once the session is over. */
 export function BeneathLaunchSession({ children }: { children: ReactNode }) {
-  const isOnSession = usePathname() === '/session';
+  // Not usePathname, which on Android does not know the first route yet.
+  const isOnSession = useNavigationState(
+    ({ routes }) => routes.at(-1)?.name === '(practice)/session',
+  );
   const [isWaiting, setIsWaiting] = useState(isOnSession);
   if (isWaiting && !isOnSession) setIsWaiting(false);
   return isWaiting ? null : children;
