@@ -7,6 +7,7 @@ import {
   HOUR,
   kill,
   launch,
+  makeUnreadable,
   pass,
   practise,
   shows,
@@ -199,9 +200,8 @@ test('damaged records are counted, the rest is restored, and a file cannot unloc
 });
 
 test('no backup is made from part of the data', async () => {
-  expectFailures(/JSON/);
   store({ journal: [ENTRY] });
-  phone.beforeRead = (key) => key.includes(':journal:') && JSON.parse('');
+  makeUnreadable('boxbreath:journal:0');
   await launch('boxbreath://settings');
   expect(await backUp()).toBeUndefined();
   expect(shows(/would be incomplete/)).toBe(true);

@@ -6,6 +6,7 @@ import {
   boot,
   HOUR,
   launch,
+  makeUnreadable,
   pass,
   setOnline,
   shows,
@@ -42,6 +43,16 @@ test('a badge keeps its date, and stays hidden while game features are off', asy
   jest.setSystemTime(Date.now() + 48 * HOUR);
   await launch('boxbreath://settings');
   expect([stored('badges'), shows('Achievements')]).toEqual([earned, false]);
+});
+
+test('a badge that cannot be read is not earned again with a later date', async () => {
+  store(sessionsOf(1, 30));
+  await boot();
+  const earned = stored('badges');
+  jest.setSystemTime(Date.now() + 48 * HOUR);
+  makeUnreadable('boxbreath:badges:0');
+  await boot();
+  expect(stored('badges')).toEqual(earned);
 });
 
 test('reports wait for the network and are retried after a failure', async () => {

@@ -36,6 +36,7 @@ test('only sessions recorded while it is on are written', async () => {
   await practise(app, 61);
   await act(() => app.switchHealthSync(false));
   await practise(app, 90);
+  await act(() => app.switchHealthSync(true));
   expect([...phone.health.samples.values()]).toMatchObject([{ seconds: 61 }]);
   expect(stored('sessions').map((each) => each.healthSynced)).toEqual([false, true, false]);
 });

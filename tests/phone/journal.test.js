@@ -5,6 +5,7 @@ import {
   HOUR,
   isOn,
   launch,
+  makeUnreadable,
   pass,
   screen,
   setAppState,
@@ -155,10 +156,9 @@ test('the export holds drafts, marked as such', async () => {
 });
 
 test('the export refuses rather than leave out a page', async () => {
-  expectFailures(/JSON/);
   const long = (day) => entryOn(day, '"'.repeat(5000));
   store({ journal: [long('2027-03-13'), long('2027-03-14')] });
-  phone.beforeRead = (key) => key === 'boxbreath:journal:0' && JSON.parse('');
+  makeUnreadable('boxbreath:journal:0');
   await launch('boxbreath://settings');
   await tap('Export journal');
   expect(phone.shared).toEqual([]);

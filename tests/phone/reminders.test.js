@@ -3,6 +3,7 @@ import {
   boot,
   IS_IOS,
   launch,
+  makeUnreadable,
   newProcess,
   pass,
   screen,
@@ -83,7 +84,20 @@ test('past iOS’s 64 pending, a reminder is refused with the reason', async () 
   const refusal = await app.saveReminder(MON_TO_SAT);
   await pass(0);
   expect(refusal).toEqual(IS_IOS ? expect.stringMatching(/at most 64.*would make 66/) : null);
-  expect([app.reminders.all().length, phone.pending.size]).toEqual(IS_IOS ? [10, 60] : [11, 66]);
+  expect(app.reminders.all()).toHaveLength(IS_IOS ? 10 : 11);
+  expect(phone.pending.size).toBe(IS_IOS ? 60 : 66);
+});
+
+test('the 64th pending notification is still taken', async () => {
+  await withReminders(...tenOf(MON_TO_SAT), { ...MON_TO_SAT, weekdays: [1, 2, 3, 4] });
+  expect(phone.pending.size).toBe(64);
+});
+
+test('reminders that cannot be read go on ringing', async () => {
+  await withReminders(MON_TO_SAT);
+  makeUnreadable('boxbreath:reminders:0');
+  await boot();
+  expect(phone.pending.size).toBe(6);
 });
 
 test('refused permission shows inactive reminders and the banner, until it is granted in settings', async () => {

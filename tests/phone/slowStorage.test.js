@@ -5,6 +5,7 @@ import {
   act,
   boot,
   launch,
+  makeUnreadable,
   pass,
   practise,
   shows,
@@ -98,9 +99,8 @@ test('with slow reads, Summary waits for the history before it speaks of the str
 });
 
 test('with a page unreadable, Stats shows no figure', async () => {
-  expectFailures(/JSON/);
   store({ sessions: daysFrom(shiftDay(TODAY, -99), 100).map((day) => sessionOn(day, 300)) });
-  phone.beforeRead = (key) => key === 'boxbreath:sessions:1' && JSON.parse('');
+  makeUnreadable('boxbreath:sessions:1');
   await launch();
   expect(shows(/-day streak/)).toBe(false);
   await tap('Stats');

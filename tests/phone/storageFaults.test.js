@@ -7,6 +7,7 @@ import {
   boot,
   isOn,
   launch,
+  makeUnreadable,
   pass,
   practise,
   shows,
@@ -76,6 +77,15 @@ test.each(['fails', 'is cut off'])(
     expect(turn).toBeGreaterThan(10);
   },
 );
+
+test('a checkpoint that outlived its deleted session does not bring it back', async () => {
+  const [session] = OLD;
+  const tombstone = { id: session.id, updatedAt: session.updatedAt, deleted: true };
+  store({ sessions: [tombstone], checkpoints: [session] });
+  const app = await boot();
+  expect(app.sessions.all()).toEqual([]);
+  expect(stored('checkpoints')).toEqual([]);
+});
 
 test('when each key in turn is damaged, a copy is kept, the user is told, and the rest loads', async () => {
   store({ sessions: OLD });
@@ -153,7 +163,7 @@ test.each(['*', 'boxbreath:settings:0'])(
   'a failed read of %s never passes for a fresh install',
   async (failing) => {
     store({ sessions: OLD });
-    phone.beforeRead = (key) => key === failing && diskFull();
+    makeUnreadable(failing);
     await launch();
     expect([shows('Your data could not be read'), isOn('safety-accept'), phone.writes]).toEqual([
       true,
@@ -170,7 +180,7 @@ test.each(['*', 'boxbreath:settings:0'])(
 test('a page that cannot be read is left alone, while new sessions go on being saved', async () => {
   store({ sessions: OLD });
   const page = phone.disk.get('boxbreath:sessions:0');
-  phone.beforeRead = (key) => key === 'boxbreath:sessions:0' && diskFull();
+  makeUnreadable('boxbreath:sessions:0');
   const app = await boot();
   await practise(app, 300);
   expect([app.useStorage.getState().readFailed, phone.disk.get('boxbreath:sessions:0')]).toEqual([
@@ -189,7 +199,7 @@ test('a page that cannot be read is left alone, while new sessions go on being s
 test('a record written while its page was unreadable keeps only its later version', async () => {
   const entry = entryOn(TODAY, 'First');
   store({ journal: [entry] });
-  phone.beforeRead = (key) => key === 'boxbreath:journal:0' && diskFull();
+  makeUnreadable('boxbreath:journal:0');
   const app = await boot();
   await act(() => app.saveEntry({ ...entry, text: 'Second' }));
   phone.beforeRead = () => {};

@@ -9,6 +9,7 @@ import {
   IS_IOS,
   kill,
   launch,
+  makeUnreadable,
   pass,
   practise,
   setAppState,
@@ -166,11 +167,10 @@ if (IS_IOS) {
       () => phone.disk.set('boxbreath:widget', '{"v":1,"records":[{"days":7}]}'),
       'Tap to update',
     ],
-    ['unreadable', () => (phone.beforeRead = () => JSON.parse('')), 'Tap to update'],
+    ['unreadable', () => makeUnreadable('boxbreath:widget'), 'Tap to update'],
   ])('a snapshot that is %s shows no false zero', async (_what, spoil, caption) => {
     store({ sessions: THREE_DAYS });
     await boot();
-    expectFailures(/JSON/);
     spoil();
     await refresh();
     expect(shown()).toEqual(showing('–', caption));

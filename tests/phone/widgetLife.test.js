@@ -9,6 +9,7 @@ import {
   IS_IOS,
   kill,
   launch,
+  makeUnreadable,
   pass,
   practise,
   setAppState,
@@ -46,15 +47,12 @@ test.each([
 });
 
 test('with a page unreadable it keeps the last good streak, and a return reads the page', async () => {
-  expectFailures(/unreadable/);
   store({ sessions: streakOf(365) });
   await addWidget();
   await boot();
   await pass(1000);
   const lastPage = [...phone.disk.keys()].filter((key) => key.includes(':sessions:')).at(-2);
-  phone.beforeRead = (key) => {
-    if (key === lastPage) throw new Error('unreadable');
-  };
+  makeUnreadable(lastPage);
   const app = await launch();
   await pass(1000);
   await practise(app, 60);

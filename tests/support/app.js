@@ -28,6 +28,13 @@ export const stored = (table) =>
     .filter(([key]) => key.startsWith(`boxbreath:${table}:`))
     .flatMap(([, text]) => JSON.parse(text).records);
 
+export function makeUnreadable(unreadableKey) {
+  expectFailures(/Failed to read/);
+  phone.beforeRead = (key) => {
+    if (key === unreadableKey) throw new Error('Failed to read storage file.');
+  };
+}
+
 /** Runs an action, then lets `ms` pass. */
 export async function act(action = () => {}, ms = 0) {
   const inAct = ui?.act ?? ((step) => step());
