@@ -18,7 +18,8 @@ const HAS_PLAIN_FORM = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g')
 
 const DOUBLE_QUOTES = /[“”„‟«»″＂「」『』〝〞〟]/g;
 const SINGLE_QUOTES = /[‘’‚‛‹›′ʼ´`]/g;
-const DASHES = /[\p{Pd}−]/gu;
+/** Listed, because \p{Pd} is several times slower. */
+const DASHES = /[\u2010-\u2015−֊־⸺⸻〜〰゠︱︲﹘﹣－]/g;
 
 const LONGEST_QUERY = 200;
 /** Fewer letters of a mood's name would match too much. */
