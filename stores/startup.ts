@@ -30,10 +30,16 @@ import { goal } from './settingsStore';
 import { disk, isBarred, setStatus, useStorage } from './storageStore';
 import { restoreQuietly } from './unlockStore';
 
-/** The first screen has the thread to itself for this long, before the history is parsed. */
+/** Once built, the first screen has the thread to itself for this long. */
 const FIRST_SCREEN_MS = 100;
 
 let hasStarted = false;
+
+let resolveFirstScreen = () => {};
+const firstScreenBuilt = new Promise<void>((resolve) => (resolveFirstScreen = resolve));
+
+/** The rest of start-up waits for this, because a store that changes mid-render restarts it. */
+export const noteFirstScreen = () => resolveFirstScreen();
 
 /** Reads enough for the first screen. With a snapshot to show, that leaves out the history. */
 async function readFirst() {
@@ -65,6 +71,7 @@ function dropExpiredTombstones() {
 async function readRestAndConnect() {
   const leftOpen = checkpoints.all();
   connectUsedTaps();
+  await firstScreenBuilt;
   await wait(FIRST_SCREEN_MS);
   connectReminders();
   connectWidget();

@@ -10,6 +10,7 @@ import { SafetyNotice } from '@/components/safety/SafetyNotice';
 import { PALETTES } from '@/lib/theme/palette';
 import { usePalette } from '@/lib/theme/usePalette';
 import { acceptSafetyNotice, useSetting } from '@/stores/settingsStore';
+import { noteFirstScreen } from '@/stores/startup';
 import { useStorage } from '@/stores/storageStore';
 
 import { QuestionDialog } from './QuestionDialog';
@@ -39,7 +40,9 @@ function Gate() {
   const status = useStorage((state) => state.status);
   const hasAccepted = useSetting('disclaimerAcceptedAt') !== null;
   useEffect(() => {
-    if (status !== 'loading') SplashScreen.hide();
+    if (status === 'loading') return;
+    SplashScreen.hide();
+    noteFirstScreen();
   }, [status]);
 
   if (status === 'loading') return null;

@@ -93,6 +93,7 @@ const storesOfThisRun = () =>
 export async function boot() {
   await newProcess();
   const app = storesOfThisRun();
+  app.noteFirstScreen();
   await act(app.startApp, 200);
   return app;
 }
