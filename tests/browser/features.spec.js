@@ -239,6 +239,8 @@ test('a backup downloads, and restores from a renamed copy with a byte-order mar
     { sessions: [sessionOn(TODAY, 300)], journal: [entryOn(TODAY, text)] },
     '/settings',
   );
+  // The first session's badge is earned behind the first screen.
+  await expect.poll(() => page.evaluate(() => 'boxbreath:badges:0' in localStorage)).toBe(true);
   const download = page.waitForEvent('download');
   await page.getByTestId('backup-export').click();
   expect((await download).suggestedFilename()).toBe(`box-breath-backup-${TODAY}.json`);
