@@ -61,8 +61,6 @@ export function useForm<Values extends object, Result>(options: Options<Values, 
   return {
     values,
     errors,
-    /** Undefined while any field is wrong. */
-    result: reading.value,
     isChanged,
     isSaving,
     isDone,
