@@ -2,7 +2,7 @@ import { removeSharedFiles } from '@/lib/services/files';
 import { syncBackend } from '@/lib/services/sync';
 import { bestEffort, reportFailure } from '@/utils/failures';
 
-import { ALL_COLLECTIONS } from './collections';
+import { ALL_COLLECTIONS } from './collectionGroups';
 import { useHealth } from './healthStore';
 import { useLiveSession } from './liveSessionStore';
 import { showNotice } from './noticeStore';

@@ -1,5 +1,5 @@
 // What a session sounds like, and the ways to change that while it runs.
-import { FREE_TRACK } from '@/lib/breathing/patterns';
+import { FREE_TRACK } from '@/lib/breathing/tracks';
 import { withClassic } from '@/lib/practice/unlock';
 import type { Pattern, TrackId } from '@/types/records';
 import { DEFAULT_VOLUME, type CueSound, type Settings } from '@/types/settings';

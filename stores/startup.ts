@@ -1,20 +1,13 @@
 import { ASIDE_PREFIX, ERASING_KEY } from '@/lib/storage/format';
 import { listKeys } from '@/lib/storage/keys';
 import { claimStorage } from '@/lib/storage/soleWriter';
-import { isExpired } from '@/lib/sync/merge';
 import { wait } from '@/utils/async';
 import { reportAndUse } from '@/utils/failures';
 import { readSnapshot } from '@/widgets/snapshot';
 
 import { deleteAllData, readRemaining } from './allData';
-import {
-  ALL_COLLECTIONS,
-  NEEDED_TO_OPEN,
-  READ_BEFORE_FIRST_SCREEN,
-  SYNCED_COLLECTIONS,
-} from './collections';
+import { ALL_COLLECTIONS, NEEDED_TO_OPEN, READ_BEFORE_FIRST_SCREEN } from './collectionGroups';
 import { useDevice, watchDevice } from './deviceStore';
-import { dropOldDrafts } from './journalStore';
 import { connectLinks } from './linkStore';
 import { connectBadges } from './listeners/badges';
 import { connectCloudSync } from './listeners/cloudSync';
@@ -28,6 +21,7 @@ import { useLaunchSnapshot } from './progressStore';
 import { checkpoints, recoverSessions, sessions } from './sessionStore';
 import { goal } from './settingsStore';
 import { disk, isBarred, setStatus, useStorage } from './storageStore';
+import { tidyUp } from './tidyUp';
 import { restoreQuietly } from './unlockStore';
 
 /** Once built, the first screen has the thread to itself for this long. */
@@ -60,13 +54,6 @@ async function readFirst() {
   setStatus('ready');
 }
 
-function dropExpiredTombstones() {
-  for (const collection of SYNCED_COLLECTIONS) {
-    const expired = collection.tombstones().filter((each) => isExpired(each, Date.now()));
-    void collection.drop(expired.map(({ id }) => id));
-  }
-}
-
 /** Each listener is connected as soon as what it needs has been read. */
 async function readRestAndConnect() {
   const leftOpen = checkpoints.all();
@@ -83,8 +70,7 @@ async function readRestAndConnect() {
 
   await readRemaining();
   if (isBarred()) return;
-  void dropOldDrafts();
-  dropExpiredTombstones();
+  tidyUp();
   connectBadges();
   connectCloudSync();
   await restoreQuietly();

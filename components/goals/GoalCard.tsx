@@ -1,7 +1,7 @@
 import { Keyboard } from 'react-native';
 
-import { SaveFooter } from '@/components/shell/SaveFooter';
-import { useForm } from '@/components/shell/useForm';
+import { SaveFooter } from '@/components/form/SaveFooter';
+import { useForm } from '@/components/form/useForm';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { costOfNewGoal } from '@/lib/practice/goalChange';

@@ -3,7 +3,7 @@ import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { PHASE_GUIDANCE, PHASE_LABELS } from '@/lib/breathing/patterns';
+import { PHASE_GUIDANCE, PHASE_LABELS } from '@/lib/breathing/phaseWords';
 import { PHASES, type Phase } from '@/types/records';
 
 import { HowItWorks } from './HowItWorks';

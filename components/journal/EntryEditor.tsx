@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
-import { SaveFooter } from '@/components/shell/SaveFooter';
+import { SaveFooter } from '@/components/form/SaveFooter';
+import { useComeBackHere } from '@/components/form/unsavedForms';
+import { useForm } from '@/components/form/useForm';
 import { Screen } from '@/components/shell/Screen';
-import { useComeBackHere } from '@/components/shell/unsavedForms';
-import { useForm } from '@/components/shell/useForm';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Choice } from '@/components/ui/Choice';

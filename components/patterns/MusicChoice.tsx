@@ -3,7 +3,7 @@ import { useCallback, useRef } from 'react';
 
 import { Choice } from '@/components/ui/Choice';
 import { useLock } from '@/components/unlock/useLock';
-import { trackName } from '@/lib/breathing/patterns';
+import { trackName } from '@/lib/breathing/tracks';
 import { musicPlayer } from '@/lib/services/music';
 import { settings } from '@/stores/settingsStore';
 import { TRACK_IDS, type TrackId } from '@/types/records';

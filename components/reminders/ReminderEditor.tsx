@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { SaveFooter } from '@/components/shell/SaveFooter';
+import { SaveFooter } from '@/components/form/SaveFooter';
+import { useForm } from '@/components/form/useForm';
 import { Screen } from '@/components/shell/Screen';
-import { useForm } from '@/components/shell/useForm';
 import { Button } from '@/components/ui/Button';
 import { Choice } from '@/components/ui/Choice';
 import { Field } from '@/components/ui/Field';

@@ -2,7 +2,7 @@ import { Platform, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import { Text } from '@/components/ui/Text';
-import { isLastCycle, PHASE_GUIDANCE, PHASE_LABELS } from '@/lib/breathing/patterns';
+import { isLastCycle, PHASE_GUIDANCE, PHASE_LABELS } from '@/lib/breathing/phaseWords';
 import { useLiveSession, type LiveSession } from '@/stores/liveSessionStore';
 import { useSessions } from '@/stores/sessionStore';
 import { useIsVoiceOn } from '@/stores/soundStore';

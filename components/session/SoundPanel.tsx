@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { CueChoice, VolumeChoice } from '@/components/settings/SoundChoices';
 import { Choice } from '@/components/ui/Choice';
 import { useLock } from '@/components/unlock/useLock';
-import { trackName } from '@/lib/breathing/patterns';
+import { trackName } from '@/lib/breathing/tracks';
 import { chooseTrack, useTrack } from '@/stores/soundStore';
 import { TRACK_IDS } from '@/types/records';
 

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { returnToUnsavedForm } from './unsavedForms';
+import { returnToUnsavedForm } from '@/components/form/unsavedForms';
 
 export const goHome = () => router.dismissTo('/');
 

@@ -2,10 +2,9 @@ import { router, useSegments } from 'expo-router';
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 
+import { returnToUnsavedForm } from '@/components/form/unsavedForms';
 import { reminderScheduler } from '@/lib/services/reminders';
 import { followLink, takePendingRoute, useLink } from '@/stores/linkStore';
-
-import { returnToUnsavedForm } from './unsavedForms';
 
 function openPending(isOnTabs: boolean) {
   const route = takePendingRoute();

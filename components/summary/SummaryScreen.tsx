@@ -12,7 +12,7 @@ import { Figure } from '@/components/ui/Figure';
 import { Message } from '@/components/ui/Message';
 import { Scale } from '@/components/ui/Scale';
 import { Text } from '@/components/ui/Text';
-import { CLOSING_WORDS } from '@/lib/breathing/patterns';
+import { CLOSING_WORDS } from '@/lib/breathing/phaseWords';
 import { isLongEnough, SHORTEST_RECORDED_SEC } from '@/lib/practice/record';
 import { useLiveSession } from '@/stores/liveSessionStore';
 import { rateSession, sessions, useSessions } from '@/stores/sessionStore';

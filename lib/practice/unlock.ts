@@ -1,4 +1,5 @@
-import { CLASSIC, FREE_TRACK } from '@/lib/breathing/patterns';
+import { CLASSIC } from '@/lib/breathing/patterns';
+import { FREE_TRACK } from '@/lib/breathing/tracks';
 import type { Pattern, Reminder, TrackId } from '@/types/records';
 
 export type Feature =

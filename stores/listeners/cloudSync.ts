@@ -4,7 +4,7 @@ import { sharedPart, supersedes, withDeviceFields } from '@/lib/sync/merge';
 import type { Row } from '@/types/records';
 import { wait } from '@/utils/async';
 
-import { SYNCED_COLLECTIONS } from '../collections';
+import { SYNCED_COLLECTIONS } from '../collectionGroups';
 import { useDevice } from '../deviceStore';
 import { settings } from '../settingsStore';
 import { follow } from './follow';

@@ -1,6 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 
-import { CLOSING_WORDS, spokenCue } from '@/lib/breathing/patterns';
+import { CLOSING_WORDS, spokenCue } from '@/lib/breathing/phaseWords';
 import { pulse } from '@/lib/services/haptics';
 import { keepScreenAwake } from '@/lib/services/keepAwake';
 import { reminderScheduler } from '@/lib/services/reminders';

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import { CLOSING_WORDS, spokenCue } from '@/lib/breathing/patterns';
+import { CLOSING_WORDS, spokenCue } from '@/lib/breathing/phaseWords';
 import { musicPlayer } from '@/lib/services/music';
 import { voice } from '@/lib/services/voice';
 import { PHASES } from '@/types/records';

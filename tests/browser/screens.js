@@ -1,5 +1,6 @@
 import { CLASSIC } from '../../lib/breathing/patterns';
 import { daysFrom, shiftDay } from '../../lib/practice/days';
+import { FORMAT_VERSION } from '../../lib/storage/format';
 import { entryOn, sessionOn } from '../../scripts/history';
 import {
   button,
@@ -165,7 +166,7 @@ export const SCREENS = {
     await shown(page, 'was damaged').waitFor();
   },
   'newer-format': async (page) => {
-    await openWith(page, { 'boxbreath:settings:0': '{"v":3}' });
+    await openWith(page, { 'boxbreath:settings:0': `{"v":${FORMAT_VERSION + 1}}` });
     await shown(page, 'Please update').waitFor();
   },
 };

@@ -1,4 +1,5 @@
 import { CLASSIC } from '@/lib/breathing/patterns';
+import { FORMAT_VERSION } from '@/lib/storage/format';
 import { entryOn, sessionOn } from '@/scripts/history';
 
 import {
@@ -156,7 +157,7 @@ test('saved in other ways, it restores the same, or says why not and changes not
     ['{"sessions":[]}', /not a Box Breath backup/],
     [`{\\rtf1\\ansi ${file.replaceAll('{', '\\{')}}`, /has been altered/],
     [journalExport, /journal’s text export/],
-    [JSON.stringify({ ...parsed, format: 3, tables: 'new' }), /newer version/],
+    [JSON.stringify({ ...parsed, format: FORMAT_VERSION + 1, tables: 'new' }), /newer version/],
     [Buffer.from(`\ufeff${file}`, 'utf16le'), /not UTF-8/],
     [file.replace(/[^\0-\x7f]/g, '?'), /not UTF-8/],
     [bytes.toString('latin1'), /not UTF-8/],

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { FORMAT_VERSION } from '@/lib/storage/format';
 import { entryOn, sessionOn, yearsOfPractice } from '@/scripts/history';
 
 import {
@@ -211,7 +212,7 @@ test.each(['settings', 'journal'])(
   '%s from a newer format leave all data untouched',
   async (table) => {
     store({ sessions: OLD });
-    phone.disk.set(`boxbreath:${table}:0`, '{"v":3,"shape":"unknown"}');
+    phone.disk.set(`boxbreath:${table}:0`, `{"v":${FORMAT_VERSION + 1},"shape":"unknown"}`);
     await launch();
     await pass(60_000);
     expect(shows('Please update the app')).toBe(true);

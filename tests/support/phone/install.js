@@ -4,8 +4,9 @@ import { resetHermesZone } from './hermesDate';
 import { newPhone } from './newPhone';
 
 jest.mock('@react-native-async-storage/async-storage', () => require('./storage').asyncStorage());
-jest.mock('expo-file-system', () => require('./storage').fileSystem());
-jest.mock('expo-document-picker', () => require('./storage').documentPicker());
+jest.mock('expo-file-system', () => require('./files').fileSystem());
+jest.mock('expo-document-picker', () => require('./files').documentPicker());
+jest.mock('expo-sharing', () => require('./files').sharing());
 jest.mock('expo-notifications', () => require('./reminders').notifications());
 jest.mock('expo-location', () => require('./reminders').location());
 jest.mock('expo-task-manager', () => require('./reminders').taskManager());
@@ -35,9 +36,6 @@ jest.mock('expo/src/launch/withDevTools', () => ({ withDevTools: (root) => root 
 jest.mock('@expo/metro-runtime/error-overlay', () => ({ withErrorOverlay: (root) => root }));
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
-jest.mock('expo-sharing', () => ({
-  shareAsync: async (uri) => void global.phone.shared.push(global.phone.files.get(uri)),
-}));
 jest.mock('@react-native-community/netinfo', () => ({
   configure: (options) => (global.phone.netInfoOptions = options),
   addEventListener(listener) {
@@ -53,22 +51,10 @@ jest.mock('expo-splash-screen', () => ({
   setOptions() {},
   hide() {},
 }));
-jest.mock('@react-native-community/datetimepicker', () => {
-  const open = (options) => void (global.phone.timePicker = options);
-  const dismiss = async () => open(null);
-  return { __esModule: true, default: open, DateTimePickerAndroid: { open, dismiss } };
-});
-// Both systems count from 1 for Sunday.
-jest.mock('expo-localization', () => ({
-  getCalendars: () => [{ firstWeekday: global.phone.firstWeekday }],
-}));
+jest.mock('@react-native-community/datetimepicker', () => require('./locale').dateTimePicker());
+jest.mock('expo-localization', () => require('./locale').localization());
 jest.mock('expo-font', () => ({ isLoaded: () => true }));
-
-// The motion itself is tested in the browser.
-jest.mock('react-native-reanimated', () => ({
-  ...require('react-native-reanimated/mock'),
-  useReducedMotion: () => false,
-}));
+jest.mock('react-native-reanimated', () => require('./motion').reanimated());
 
 process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
 process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';

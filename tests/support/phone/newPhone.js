@@ -1,32 +1,30 @@
 import { newAlarms } from './alarm';
 import { newAudio } from './audio';
+import { newFiles } from './files';
+import { newLocale } from './locale';
+import { newSenses } from './senses';
+import { newSpeech } from './speech';
+import { newStorage } from './storage';
 
 /** All that outlives the app's process: its storage, and what the system holds for it. */
 export const newPhone = () => ({
   /** Counts launches. Storage calls from an earlier one never answer, as after a kill. */
   run: 0,
   isAlive: false,
-  disk: new Map(),
-  writes: [],
-  /** Asked before each write and read; it may throw, or return 'die'. */
-  beforeWrite: () => {},
-  beforeRead: () => {},
+  ...newStorage(),
+  ...newFiles(),
+  ...newLocale(),
+  ...newSenses(),
   listeners: new Map(),
   /** The component that the entry file registered. */
   root: null,
   appState: 'active',
   online: true,
-  firstWeekday: 1,
   /** The link that began the task in Recents, and the latest one that this process was given. */
   taskLink: null,
   latestLink: null,
   launchLinkDelayMs: 0,
-  haptics: [],
-  /** Announced to a screen reader. */
-  spoken: [],
-  hasScreenReader: false,
-  speech: { said: [], latencyMs: 50 },
-  awake: false,
+  speech: newSpeech(),
   audio: newAudio(),
   hasActivity: true,
   /** What the user answers when asked, and what has been granted. */
@@ -53,10 +51,6 @@ export const newPhone = () => ({
     before: () => {},
     after: () => {},
   },
-  files: new Map(),
-  shared: [],
-  /** What the user picks, as text or bytes. Null cancels. */
-  pickedFile: null,
   isLandscape: false,
   alarms: newAlarms(),
   widget: { timeline: null, placed: [], drawn: new Map(), updates: 0, broken: false },

@@ -1,5 +1,13 @@
 import { isIos, listen } from './state';
 
+export const newSenses = () => ({
+  haptics: [],
+  /** Announced to a screen reader. */
+  spoken: [],
+  hasScreenReader: false,
+  awake: false,
+});
+
 /** Milliseconds off and on in turn, from HapticsImpactType.kt and HapticsNotificationType.kt. */
 const ANDROID_TIMINGS = { soft: [0, 50], medium: [0, 43], success: [0, 40, 100, 40] };
 

@@ -4,6 +4,8 @@ import { after, isIos, listen } from './state';
 const ENGINE_START_MS = 700;
 const SPEAKING_MS = 600;
 
+export const newSpeech = () => ({ said: [], latencyMs: 50 });
+
 export function speech() {
   /** Android only: what was asked for before the engine started. stop() does not reach it. */
   let early = isIos() ? null : [];

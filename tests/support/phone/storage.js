@@ -1,5 +1,13 @@
 import { isIos, never } from './state';
 
+export const newStorage = () => ({
+  disk: new Map(),
+  writes: [],
+  /** Asked before each write and read; it may throw, or return 'die'. */
+  beforeWrite: () => {},
+  beforeRead: () => {},
+});
+
 /**
  * AsyncStorage. Each key's write is atomic: a transaction on Android, a file swap on iOS. The
  * hooks may throw, return 'die', or return a promise, which the call then waits for.
@@ -38,56 +46,5 @@ export function asyncStorage() {
     async multiRemove(keys) {
       for (const key of keys) await change(key, null);
     },
-  };
-}
-
-/** The picker copies the file that the user chose into the app's cache. */
-export const documentPicker = () => ({
-  async getDocumentAsync() {
-    if (phone.pickedFile === null) return { canceled: true, assets: null };
-    const uri = 'file:///cache/DocumentPicker/copy';
-    phone.files.set(uri, phone.pickedFile);
-    return { canceled: false, assets: [{ uri }] };
-  },
-});
-
-export function fileSystem() {
-  class File {
-    constructor(...parts) {
-      this.uri = parts.join('/');
-    }
-    create({ overwrite }) {
-      if (phone.files.has(this.uri) && !overwrite) throw new Error('File already exists');
-      phone.files.set(this.uri, '');
-    }
-    write(text) {
-      phone.files.set(this.uri, text);
-    }
-    get size() {
-      return Buffer.byteLength(phone.files.get(this.uri));
-    }
-    async bytes() {
-      return new Uint8Array(Buffer.from(phone.files.get(this.uri)));
-    }
-    delete() {
-      if (!phone.files.delete(this.uri)) throw new Error('File does not exist');
-    }
-  }
-  class Directory extends File {
-    get paths() {
-      return [...phone.files.keys()].filter((path) => path.startsWith(this.uri));
-    }
-    get exists() {
-      return this.paths.length > 0;
-    }
-    delete() {
-      if (!this.exists) throw new Error('Directory does not exist');
-      this.paths.forEach((path) => phone.files.delete(path));
-    }
-  }
-  return {
-    File,
-    Directory,
-    Paths: { cache: 'file:///cache', join: (...parts) => parts.join('/') },
   };
 }

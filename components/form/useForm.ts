@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 
+import { goBack } from '@/components/shell/navigation';
 import type { FormErrors, FormReading } from '@/utils/input';
 
-import { goBack } from './navigation';
 import { useLeaveGuard } from './useLeaveGuard';
 
 const CHECK_FIELDS = 'Not saved. Check the marked fields.';

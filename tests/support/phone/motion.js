@@ -1,0 +1,4 @@
+export const reanimated = () => ({
+  ...require('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+});
