@@ -104,7 +104,9 @@ export function createCollection<T extends Row>(recordFormat: TableFormat<T>) {
 export function createSingleton<T extends Row>(format: TableFormat<T>) {
   const collection = createCollection(format);
   const defaults = v.parse(format.schema, { id: format.name, updatedAt: NEVER_EDITED });
-  return { ...collection, get: () => collection.find(defaults.id) ?? defaults };
+  const valueIn = ({ records }: State<T>) =>
+    records.find(({ id }) => id === defaults.id) ?? defaults;
+  return { ...collection, defaults, valueIn, get: () => valueIn(collection.store.getState()) };
 }
 
 /** The hook by which screens read a collection. */

@@ -110,7 +110,7 @@ export const pauseSession = () => runner?.pause();
 export const stopSession = () => runner?.stop();
 export const stopIfAbandoned = () => runner?.stopIfAbandoned();
 
-export const changeLiveTrack = (trackId: TrackId) =>
+export const changeLiveTrack = (trackId: TrackId | null) =>
   update(({ pattern }) => ({ pattern: { ...pattern, trackId } }));
 
 /** The time practised at this instant, for the animation to start from. */

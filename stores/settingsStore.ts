@@ -1,5 +1,5 @@
 import { TABLES } from '@/lib/storage/tables';
-import { PREFERENCES, type Settings } from '@/types/settings';
+import { PREFERENCE_NAMES, type Settings } from '@/types/settings';
 
 import { createSingleton, hookFor } from './collection';
 
@@ -7,15 +7,16 @@ export const settings = createSingleton(TABLES.settings);
 const useSettings = hookFor(settings);
 
 export const useSetting = <Name extends keyof Settings>(name: Name) =>
-  useSettings(() => settings.get()[name]);
+  useSettings((state) => settings.valueIn(state)[name]);
 
 export const usePro = () => useSetting('proUnlocked');
 
-/** Only a preference counts as an edit, so that a fresh install is never newer than a backup. */
+/** Only a changed preference counts as an edit, so a fresh install is never newer than a backup. */
 export function changeSettings(changes: Partial<Settings>) {
-  const changed = { ...settings.get(), ...changes };
-  const isEdit = Object.keys(changes).some((name) => name in PREFERENCES);
-  return isEdit ? settings.save(changed) : settings.put([changed]);
+  const before = settings.get();
+  const after = { ...before, ...changes };
+  const isEdit = PREFERENCE_NAMES.some((name) => after[name] !== before[name]);
+  return isEdit ? settings.save(after) : settings.put([after]);
 }
 
 export const acceptSafetyNotice = () =>
@@ -24,5 +25,5 @@ export const acceptSafetyNotice = () =>
 export const goal = createSingleton(TABLES.goal);
 const useGoal = hookFor(goal);
 
-export const useGoalMinutes = () => useGoal(() => goal.get().dailyMinutes);
+export const useGoalMinutes = () => useGoal((state) => goal.valueIn(state).dailyMinutes);
 export const changeGoal = (dailyMinutes: number) => goal.save({ ...goal.get(), dailyMinutes });

@@ -24,6 +24,6 @@ export const LIMITS = {
   journalLength: { min: 1, max: 5000 },
   /** A huge paste, stored whole, could make its page unreadable on Android. */
   draftLength: { min: 0, max: 100_000 },
-  volume: { min: 0, max: 1, decimals: 2 },
+  volume: { min: 0.01, max: 1, decimals: 2 },
   utcOffsetMin: { min: -24 * 60, max: 24 * 60 },
 } satisfies Record<string, Range>;

@@ -1,4 +1,4 @@
-// Each setting, with its default. To add one: a line here, its row in Settings, and its use.
+// Each setting, with its default. Adding one changes the format: see docs/data-format.md.
 import * as v from 'valibot';
 
 import { instant, numberIn, requiredText, ROW_FIELDS } from './fields';
@@ -15,8 +15,9 @@ const offUnlessChanged = v.optional(v.boolean(), false);
 const neverYet = v.optional(v.nullable(instant), null);
 
 /** The user's choices. They go into a backup. */
-export const PREFERENCES = {
+const PREFERENCES = {
   hapticsOn: onUnlessChanged,
+  /** Off only in data from an earlier format: no pattern has music until a track is next chosen. */
   musicOn: onUnlessChanged,
   /** For the music and the cues alike. */
   musicVolume: v.optional(numberIn(LIMITS.volume), DEFAULT_VOLUME),
@@ -28,13 +29,18 @@ export const PREFERENCES = {
   defaultPatternId: v.optional(requiredText, CLASSIC_ID),
 };
 
+export const PREFERENCE_NAMES = Object.keys(PREFERENCES) as (keyof typeof PREFERENCES)[];
+
 /** What holds for this device alone. */
 const DEVICE_STATE = {
   disclaimerAcceptedAt: neverYet,
+  /** The speaker button. It silences music and cues, and changes no choice. */
+  isMuted: offUnlessChanged,
   healthSyncOn: offUnlessChanged,
   proUnlocked: offUnlessChanged,
   lastBackupAt: neverYet,
   wasHabitOffered: offUnlessChanged,
+  wasBackupOffered: offUnlessChanged,
 };
 
 /** Its `updatedAt` tells when a preference last changed. */

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { MuteButton } from '@/components/guidance/MuteButton';
 import { Button } from '@/components/ui/Button';
 import {
   pauseSession,
@@ -8,30 +9,13 @@ import {
   stopUnwell,
   useLiveSession,
 } from '@/stores/liveSessionStore';
-import { useSetting } from '@/stores/settingsStore';
-import { switchSound, useIsSoundOn } from '@/stores/soundStore';
-
-function SpeakerButton() {
-  const isOn = useIsSoundOn();
-  const sounds = useSetting('cueSound') === 'none' ? 'music' : 'music and cues';
-  return (
-    <Button
-      size="icon"
-      variant="outline"
-      className="h-14 w-14"
-      icon={isOn ? 'volume-2' : 'volume-x'}
-      label={`Turn ${sounds} ${isOn ? 'off' : 'on'}`}
-      onPress={() => switchSound(!isOn)}
-    />
-  );
-}
 
 export function Controls() {
   const isPaused = useLiveSession(({ live }) => live?.status === 'paused');
   return (
     <View className="items-center gap-3">
       <View className="flex-row items-center gap-7">
-        <SpeakerButton />
+        <MuteButton testID="session-mute" />
         <Button
           size="icon"
           variant={isPaused ? 'primary' : 'outline'}

@@ -4,12 +4,14 @@ import { CueChoice, VolumeChoice } from '@/components/settings/SoundChoices';
 import { Choice } from '@/components/ui/Choice';
 import { useLock } from '@/components/unlock/useLock';
 import { trackName } from '@/lib/breathing/tracks';
-import { chooseTrack, useTrack } from '@/stores/soundStore';
+import { useSetting } from '@/stores/settingsStore';
+import { chooseTrack, trackOf, useSessionPattern } from '@/stores/soundStore';
 import { TRACK_IDS } from '@/types/records';
 
 /** Opens above the square while the session goes on. */
 export function SoundPanel() {
   const { locked } = useLock();
+  const pattern = useSessionPattern();
   const tracks = [null, ...TRACK_IDS].filter((track) => !locked({ track }));
   return (
     <ScrollView
@@ -20,8 +22,8 @@ export function SoundPanel() {
         label="Music"
         options={tracks.map((track) => ({ value: track, label: trackName(track) }))}
         perRow={2}
-        value={useTrack()}
-        onChange={chooseTrack}
+        value={trackOf(pattern, useSetting('musicOn'))}
+        onChange={(track) => chooseTrack(pattern.id, track)}
       />
       <CueChoice />
       <VolumeChoice />

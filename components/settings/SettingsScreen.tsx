@@ -39,7 +39,6 @@ export function SettingsScreen() {
           title="Haptics"
           detail="One tap to inhale, two to exhale."
         />
-        <SettingSwitch name="musicOn" title="Music" detail="The track that the pattern names." />
         <SettingSwitch
           name="settleInOn"
           title="Settle in"

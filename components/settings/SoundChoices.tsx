@@ -1,16 +1,12 @@
 // Shared by Settings and the session's sound panel.
 import { Choice } from '@/components/ui/Choice';
 import { changeSettings, useSetting } from '@/stores/settingsStore';
-import { chooseCueSound } from '@/stores/soundStore';
 import { CUE_SOUNDS } from '@/types/settings';
 import { capitalised } from '@/utils/words';
 
 const CUE_OPTIONS = CUE_SOUNDS.map((value) => ({ value, label: capitalised(value) }));
 
-const VOLUMES = [0, 0.25, 0.5, 0.75, 1].map((value) => ({
-  value,
-  label: value === 0 ? 'Off' : `${value * 100}%`,
-}));
+const VOLUMES = [0.25, 0.5, 0.75, 1].map((value) => ({ value, label: `${value * 100}%` }));
 
 interface Props {
   hint?: string;
@@ -22,7 +18,7 @@ export const CueChoice = (props: Props) => (
     label="Phase cues"
     options={CUE_OPTIONS}
     value={useSetting('cueSound')}
-    onChange={chooseCueSound}
+    onChange={(cueSound) => changeSettings({ cueSound })}
     {...props}
   />
 );

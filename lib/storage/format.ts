@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import type { Schema } from '@/types/fields';
 
-export const FORMAT_VERSION = 2;
+export const FORMAT_VERSION = 3;
 
 /** At three bytes a character, a full page is still under 50 KB. */
 export const PAGE_CHARACTERS = 16_000;

@@ -16,12 +16,20 @@ const tonesBecomeCueSound: Migration = ({ phaseTonesOn, ...rest }) => {
   return { ...rest, cueSound: 'tones', ...tonesAlone };
 };
 
+/** Until format 3 the speaker button set the volume to 0. */
+const noVolumeBecomesMute: Migration = (record) =>
+  record.musicVolume === 0 ? { ...record, musicVolume: DEFAULT_VOLUME, isMuted: true } : record;
+
 /**
  * What each table holds. A migration stands under the format that brought it in, and turns a
  * record of the format before into one of that format. A field with a default needs none.
  */
 export const TABLES = {
-  settings: { name: 'settings', schema: settingsSchema, migrations: { 2: tonesBecomeCueSound } },
+  settings: {
+    name: 'settings',
+    schema: settingsSchema,
+    migrations: { 2: tonesBecomeCueSound, 3: noVolumeBecomesMute },
+  },
   goal: { name: 'goal', schema: goalSchema },
   patterns: { name: 'patterns', schema: patternSchema },
   reminders: { name: 'reminders', schema: reminderSchema },

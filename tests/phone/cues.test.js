@@ -68,7 +68,7 @@ test('a pause cuts off words that have not begun', async () => {
 
 test.each([
   ['music alone', {}, 1],
-  ['no sound', { musicVolume: 0 }, 0],
+  ['no sound', { isMuted: true }, 0],
 ])('with %s, as %j, the chimes at the end are %i', async (_what, settings, chimes) => {
   await running({ settings, patterns: [TWO_CYCLES] });
   await pass(32_100);
@@ -89,7 +89,9 @@ test('tones follow the volume, and the speaker button silences them and is remem
   await tap('Turn music and cues off');
   await pass(4000);
   expect(heard()).toEqual([]);
-  expect(stored('settings')).toMatchObject([{ musicVolume: 0, cueSound: 'tones' }]);
+  expect(stored('settings')).toMatchObject([
+    { isMuted: true, musicVolume: 0.25, cueSound: 'tones' },
+  ]);
   await tap('Turn music and cues on');
   await pass(4000);
   expect(volumesHeard()).toEqual([0.25, 0.25]);
