@@ -1,7 +1,6 @@
 import { ASIDE_PREFIX, ERASING_KEY } from '@/lib/storage/format';
 import { listKeys } from '@/lib/storage/keys';
 import { claimStorage } from '@/lib/storage/soleWriter';
-import { wait } from '@/utils/async';
 import { reportAndUse } from '@/utils/failures';
 import { readSnapshot } from '@/widgets/snapshot';
 
@@ -23,9 +22,6 @@ import { goal } from './settingsStore';
 import { disk, isBarred, setStatus, useStorage } from './storageStore';
 import { tidyUp } from './tidyUp';
 import { restoreQuietly } from './unlockStore';
-
-/** Once built, the first screen has the thread to itself for this long. */
-const FIRST_SCREEN_MS = 100;
 
 let hasStarted = false;
 
@@ -59,7 +55,6 @@ async function readRestAndConnect() {
   const leftOpen = checkpoints.all();
   connectUsedTaps();
   await firstScreenBuilt;
-  await wait(FIRST_SCREEN_MS);
   connectReminders();
   connectWidget();
 

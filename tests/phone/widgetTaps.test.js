@@ -104,6 +104,13 @@ if (!IS_IOS) {
     },
   );
 
+  test('Start works again after the user left during the splash and swiped the app away', async () => {
+    await launch(widget().startLink, 5000, () => (phone.appState = 'background'));
+    phone.appState = 'active';
+    await launch(widget().startLink);
+    expect(isInSession()).toBe(true);
+  });
+
   test('a Start from before "Delete all data" is not replayed', async () => {
     const app = await launch(widget().startLink);
     await breatheAndSave();
