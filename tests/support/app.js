@@ -8,6 +8,7 @@ import { installHermesDate, resetHermesZone } from './phone/hermesDate';
 import { deliverLink, getInitialURL, noteLink } from './phone/links';
 import { vibrate } from './phone/senses';
 import { emit, listen } from './phone/state';
+import { fireOverdueTimers, installAndroidTimers } from './phone/timers';
 
 export const TODAY = '2027-03-15';
 /** A Monday, 09:00 in Paris. */
@@ -46,6 +47,7 @@ export const pass = (ms) => act(undefined, ms);
 export function resetTimers(now = Date.now()) {
   jest.useFakeTimers({ now, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   installHermesDate();
+  installAndroidTimers();
 }
 
 /** Ends the process with no warning: nothing more reaches the disk, and no timer fires. */
@@ -163,6 +165,7 @@ export function setAppState(state) {
     // Voltra sets the root's props as the app enters the foreground (NativeVoltra.mm).
     if (IS_IOS && isLeavingBackground) ui?.screen.update(rootWith({ isHeadless: false }));
     emit('change', state);
+    fireOverdueTimers();
   });
 }
 

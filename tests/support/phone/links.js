@@ -1,5 +1,5 @@
 // Links, from LinkingReactActivityLifecycleListener.kt, ReactHostImpl.kt and IntentModule.kt.
-import { emit, listen } from './state';
+import { after, emit, listen } from './state';
 
 /** expo-linking keeps the latest link for as long as the process lives. No link leaves it as it is. */
 export function noteLink(url) {
@@ -31,6 +31,6 @@ export const linking = () => ({
 /** React Native answers with the intent that began the task, however old. */
 export async function getInitialURL() {
   const delayMs = phone.launchLinkDelayMs;
-  if (delayMs) await new Promise((resolve) => setTimeout(resolve, delayMs));
+  if (delayMs) await after(delayMs);
   return phone.taskLink;
 }

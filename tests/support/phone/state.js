@@ -1,3 +1,5 @@
+import { nativeTimeout } from './timers';
+
 export const isIos = () => require('react-native').Platform.OS === 'ios';
 
 export function listen(event, listener) {
@@ -17,4 +19,5 @@ export function ask(permission) {
 
 export const never = () => new Promise(() => {});
 
-export const after = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+/** Time that the native side takes. */
+export const after = (ms) => new Promise((resolve) => nativeTimeout(resolve, ms));

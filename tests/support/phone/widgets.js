@@ -1,6 +1,7 @@
 import { unpack } from '@/scripts/gallery/iosPayload';
 
 import { arcOf } from './androidSvg';
+import { after } from './state';
 
 // Only the native modules are replaced: each library's own JavaScript builds the output.
 
@@ -13,7 +14,7 @@ export function nativeVoltra() {
   let configurations = null;
   /** As the module starts it asks WidgetKit, and deletes the timeline if no widget is placed. */
   function startModule() {
-    configurations ??= new Promise((resolve) => setTimeout(resolve, 20)).then(() => {
+    configurations ??= after(20).then(() => {
       if (phone.widget.placed.length === 0) phone.widget.timeline = null;
     });
   }
