@@ -1,4 +1,5 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { Platform } from 'react-native';
 
 import { createQueue } from '@/utils/async';
 import { bestEffort } from '@/utils/failures';
@@ -6,19 +7,12 @@ import { bestEffort } from '@/utils/failures';
 const TAG = 'session';
 
 const inTurn = createQueue();
-let holdsTag = false;
 
 async function setAwake(isAwake: boolean) {
-  // Also before keeping awake. On Android a release fails while there is no Activity, and the
-  // library keeps no new window awake as long as it holds the old tag.
-  if (holdsTag) {
-    await deactivateKeepAwake(TAG);
-    holdsTag = false;
-  }
-  if (isAwake) {
-    await activateKeepAwakeAsync(TAG);
-    holdsTag = true;
-  }
+  if (!isAwake) return deactivateKeepAwake(TAG);
+  // Android skips a release while it has no Activity, and flags no new window for a tag it holds.
+  if (Platform.OS === 'android') await deactivateKeepAwake(TAG);
+  await activateKeepAwakeAsync(TAG);
 }
 
 export function keepScreenAwake(isAwake: boolean): void {

@@ -3,56 +3,79 @@ import { Platform } from 'react-native';
 
 import { bestEffort } from '@/utils/failures';
 
-/** An engine takes a moment to begin. Words that would begin later than this are dropped. */
-const LATEST_START_MS = 500;
+import { setUpAudioSession } from './music/sound';
 
-const OPTIONS = {
-  language: 'en',
-  rate: 0.85,
-  // The app's own audio session could stop another app's music before expo-av has set it up.
-  useApplicationAudioSession: false,
-};
+/** An engine takes a moment to begin, so words always get this long. */
+const LEAST_PATIENCE_MS = 500;
 
-/** Android keeps what is said before its engine has started, and says it all afterwards. */
-let engine: 'unasked' | 'starting' | 'ready' = Platform.OS === 'android' ? 'unasked' : 'ready';
+/** In an audio session of its own, iOS's voice would lower the music at every phase. */
+const OPTIONS = { language: 'en', rate: 0.85, useApplicationAudioSession: true };
+
+let starting: Promise<void> | undefined;
+let hasStarted = false;
 let missedLastWords = false;
+/** The timer of the words that have yet to begin. */
 let lateTimer: ReturnType<typeof setTimeout> | undefined;
+
+/** Saying nothing loads a phone's voice. */
+const warmUp = () =>
+  new Promise((resolve) => Speech.speak(' ', { ...OPTIONS, onDone: resolve, onError: resolve }));
+
+async function startEngine() {
+  if (Platform.OS === 'ios') {
+    await setUpAudioSession();
+    void warmUp();
+  }
+  // Android keeps what is said before its engine has started, and says it all afterwards.
+  if (Platform.OS === 'android') await warmUp();
+  hasStarted = true;
+}
+
+function started() {
+  starting ??= startEngine().catch((error: unknown) => {
+    // iOS refuses audio during a call, so the next words try again.
+    starting = undefined;
+    throw error;
+  });
+  return starting;
+}
 
 function hush() {
   clearTimeout(lateTimer);
-  if (engine === 'ready') void bestEffort(Speech.stop);
+  lateTimer = undefined;
+  if (hasStarted) void bestEffort(Speech.stop);
 }
 
 /** The device's own voice. No call throws or waits. */
 export const voice = {
-  /** Starts the engine, by having it say nothing. */
-  prepare() {
-    if (engine !== 'unasked') return;
-    engine = 'starting';
-    const noteReady = () => void (engine = 'ready');
-    void bestEffort(() => Speech.speak(' ', { ...OPTIONS, onDone: noteReady, onError: noteReady }));
-  },
+  prepare: () => void bestEffort(started),
 
   /**
    * False while the engine starts, and after it has failed to speak in time. A phone may have no
    * engine, and Android shuts it down for good when an Activity is destroyed.
    */
-  isWorking: () => engine === 'ready' && !missedLastWords,
+  isWorking: () => hasStarted && !missedLastWords,
 
-  /** Cuts off any earlier words. Only a browser follows `volume`; a phone uses its own. */
-  say(words: string, volume: number) {
-    if (engine !== 'ready') return;
+  /**
+   * Cuts off any earlier words, and drops these unless they begin within `patienceMs`. Only a
+   * browser follows `volume`; a phone uses its own.
+   */
+  say(words: string, volume: number, patienceMs = 0) {
     hush();
-    const timer = setTimeout(() => {
+    function giveUp() {
       missedLastWords = true;
       hush();
-    }, LATEST_START_MS);
+    }
+    const timer = setTimeout(giveUp, Math.max(patienceMs, LEAST_PATIENCE_MS));
     lateTimer = timer;
     function onStart() {
       clearTimeout(timer);
       missedLastWords = false;
     }
-    void bestEffort(() => Speech.speak(words, { ...OPTIONS, volume, onStart }));
+    void bestEffort(async () => {
+      await started();
+      if (lateTimer === timer) Speech.speak(words, { ...OPTIONS, volume, onStart });
+    });
   },
 
   hush,

@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 
 import { CLOSING_WORDS, spokenCue } from '@/lib/breathing/phaseWords';
+import { CUE_GRACE_MS } from '@/lib/breathing/runner';
 import { musicPlayer } from '@/lib/services/music';
 import { voice } from '@/lib/services/voice';
 import { PHASES } from '@/types/records';
@@ -43,12 +44,17 @@ function matchSound(live: LiveSession) {
   if (isOn) musicPlayer.prepareTones(['chime'], volume);
 }
 
+/** The first cue is due while its sound may still be loading, so it may take most of its phase. */
+const patienceMsOf = ({ cueCount, timeline }: LiveSession) =>
+  cueCount === 1 ? 0.75 * timeline.spans[0]!.durationMs : CUE_GRACE_MS;
+
 /** Tones stand in for a voice that is not working. */
 function soundCue(live: LiveSession) {
   const { cues, volume } = soundNow(live);
+  const patienceMs = patienceMsOf(live);
   const needsTone = cues === 'tones' || (maySpeak(live) && !voice.isWorking());
-  if (needsTone) musicPlayer.playTone(live.moment.phase, volume);
-  if (maySpeak(live)) voice.say(spokenCue(live.moment, live.timeline), volume);
+  if (needsTone) musicPlayer.playTone(live.moment.phase, volume, patienceMs);
+  if (maySpeak(live)) voice.say(spokenCue(live.moment, live.timeline), volume, patienceMs);
 }
 
 function hushVoice() {
@@ -56,7 +62,7 @@ function hushVoice() {
   voice.hush();
 }
 
-function follow(live: LiveSession, before: LiveSession | null) {
+function soundChange(live: LiveSession, before: LiveSession | null) {
   const isCue = isNewCue(live, before);
   const hasChanged = live.status !== before?.status || live.pattern !== before.pattern;
   if (hasChanged && !isRunning(live)) hushVoice();
@@ -68,7 +74,7 @@ function follow(live: LiveSession, before: LiveSession | null) {
 function finish({ session, unwell }: Outcome, ended: LiveSession) {
   const { volume, isOn } = soundNow(ended);
   hushVoice();
-  if (session.completed && isOn) musicPlayer.playTone('chime', volume);
+  if (session.completed && isOn) musicPlayer.playTone('chime', volume, CUE_GRACE_MS);
   if (session.completed && maySpeak(ended)) {
     closingTimer = setTimeout(() => voice.say(CLOSING_WORDS, volume), CLOSING_WORDS_AFTER_MS);
   }
@@ -81,12 +87,13 @@ export function connectSessionSound() {
   musicPlayer.onInterrupted(pauseSession);
 
   useLiveSession.subscribe(({ live, outcome }, { live: before }) => {
-    if (live) follow(live, before);
+    if (live) soundChange(live, before);
     else if (before && outcome) finish(outcome, before);
   });
 
   settings.subscribe(() => {
-    if (settings.get().cueSound === 'voice') voice.prepare();
+    const { cueSound, isMuted } = settings.get();
+    if (cueSound === 'voice' && !isMuted) voice.prepare();
     const { live } = useLiveSession.getState();
     if (!live) return;
     matchSound(live);

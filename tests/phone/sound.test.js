@@ -170,7 +170,6 @@ test.each(['fails', 'hangs'])('audio that %s neither stops nor delays it', async
 
 if (!IS_IOS) {
   test('after its Activity is recreated, the session is saved and the next has sound', async () => {
-    expectFailures(/activity is no longer available/);
     store(TONES);
     await launch();
     await startSession();

@@ -50,7 +50,7 @@ export const musicPlayer: MusicPlayer = {
     for (const tone of tones) void current.tones.load(tone, volume);
   },
 
-  playTone: (tone, volume) => current.tones.play(tone, volume),
+  playTone: (tone, volume, patienceMs) => current.tones.play(tone, volume, patienceMs),
 
   pause() {
     current.loop?.pause();

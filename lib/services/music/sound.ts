@@ -10,6 +10,8 @@ import { Platform } from 'react-native';
 import { codeOf } from '@/utils/failures';
 import { MINUTE_MS } from '@/utils/units';
 
+import { LOOP_FILES } from './files';
+
 export interface Sound {
   /** From where it was paused. */
   play(volume: number): Promise<unknown>;
@@ -71,4 +73,14 @@ export async function loadSound(file: number, options: SoundOptions): Promise<So
       }
     },
   };
+}
+
+/** expo-av gives iOS the mode only when a sound first plays. Until then the silent switch mutes. */
+export async function setUpAudioSession() {
+  const silence = await loadSound(LOOP_FILES.silence, { volume: 1, isLooping: false });
+  try {
+    await silence.play(1);
+  } finally {
+    await silence.unload();
+  }
 }

@@ -1,4 +1,3 @@
-import { CUE_GRACE_MS } from '@/lib/breathing/runner';
 import { bestEffort, reportAndUse } from '@/utils/failures';
 
 import { TONE_FILES } from './files';
@@ -35,12 +34,12 @@ export function createTones() {
   return {
     load,
 
-    play(tone: Tone, volume: number) {
+    play(tone: Tone, volume: number, patienceMs: number) {
       const dueMs = performance.now();
       const pausesWhenDue = pauses;
       void bestEffort(async () => {
         const sound = await load(tone, volume);
-        const isLate = performance.now() - dueMs > CUE_GRACE_MS;
+        const isLate = performance.now() - dueMs > patienceMs;
         if (!isLate && pauses === pausesWhenDue) await sound?.replay(volume);
       });
     },

@@ -8,7 +8,8 @@ export interface MusicPlayer {
   play(track: TrackId | 'silence', volume: number): void;
   /** Loads tones ahead of time, so that each sounds on its cue. */
   prepareTones(tones: readonly Tone[], volume: number): void;
-  playTone(tone: Tone, volume: number): void;
+  /** A tone that has not loaded within `patienceMs` is dropped. */
+  playTone(tone: Tone, volume: number, patienceMs: number): void;
   /** Silences the track and the tones, and gives up audio focus. */
   pause(): void;
   /** Fades the track out, then frees every sound. With no fade, it also cuts an earlier fade short. */

@@ -1,12 +1,14 @@
 // expo-av, from AVManager.java and SimpleExoPlayerData.java, and EXAV.m and EXAVPlayerData.m.
 import { isIos, listen, never } from './state';
 
-const LOAD_MS = 20;
 const TONE_MS = { 'chime.wav': 3500 };
 
 export const newAudio = () => ({
   mode: null,
   modeCalls: 0,
+  loadMs: 20,
+  /** iOS: the category of the app's audio session. The mode reaches it only when a sound plays. */
+  category: null,
   /** Every sound that was loaded, in order. */
   sounds: [],
   /** 'fails' or 'hangs', for loading. */
@@ -65,6 +67,7 @@ function finish(sound) {
 }
 
 function start(sound) {
+  if (phone.audio.mode?.playsInSilentModeIOS) phone.audio.category = 'playback';
   phone.audio.hasFocus = !isIos();
   sound.isPlaying = true;
   if (sound.isLooping) return;
@@ -103,7 +106,7 @@ function setStatus(sound, changes) {
 async function createAsync(file, initial, onStatus) {
   if (phone.audio.broken === 'hangs') return never();
   if (phone.audio.broken) throw new Error('The sound could not be loaded.');
-  await new Promise((resolve) => setTimeout(resolve, LOAD_MS));
+  await new Promise((resolve) => setTimeout(resolve, phone.audio.loadMs));
   const sound = { file, onStatus, isLoaded: true, shouldPlay: false, volume: 1, playedAt: [] };
   phone.audio.sounds.push(sound);
   setStatus(sound, initial);
@@ -150,6 +153,7 @@ function releaseAll() {
 export function startAudioProcess() {
   releaseAll();
   Object.assign(phone.audio, { mode: null, hostPaused: false, hostDestroyed: false });
+  phone.audio.category = 'ambient';
   listen('change', (state) => {
     if (phone.audio.hostDestroyed || state === 'inactive') return;
     phone.audio.hostPaused = state === 'background';

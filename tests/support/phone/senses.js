@@ -23,24 +23,24 @@ export const haptics = () => ({
 /** React Native's own Vibration, on Android. */
 export const vibrate = (timings) => feel(timings);
 
-/** From ExpoKeepAwakeManager.kt: the flag is the window's, and is set only for a first tag. */
+/**
+ * From ExpoKeepAwakeManager.kt: the flag is the window's, and is set only for a first tag. With no
+ * Activity, KeepAwakeModule.kt refuses to keep awake, and answers a release without making it.
+ */
 export function keepAwake() {
   const tags = new Set();
   phone.awake = false;
   listen('hostDestroy', () => (phone.awake = false));
-  function requireActivity() {
-    if (!phone.hasActivity) throw new Error('The current activity is no longer available');
-  }
   return {
     async activateKeepAwakeAsync(tag) {
-      requireActivity();
+      if (!phone.hasActivity) throw new Error('Unable to activate keep awake');
       if (tags.size === 0) phone.awake = true;
       tags.add(tag);
     },
     async deactivateKeepAwake(tag) {
-      requireActivity();
+      if (!phone.hasActivity) return;
+      if (tags.size === 1 && tags.has(tag)) phone.awake = false;
       tags.delete(tag);
-      phone.awake = tags.size > 0;
     },
   };
 }

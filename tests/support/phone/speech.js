@@ -1,14 +1,22 @@
 // expo-speech, from SpeechModule.kt and SpeechModule.swift.
 import { after, isIos, listen } from './state';
 
-const ENGINE_START_MS = 700;
 const SPEAKING_MS = 600;
 
-export const newSpeech = () => ({ said: [], latencyMs: 50 });
+export const newSpeech = () => ({
+  said: [],
+  latencyMs: 50,
+  /** What the engine takes to start, the first time that a process uses it. */
+  startMs: 700,
+  /** iOS: the audio sessions that it has spoken in. Its 'own' lowers all other audio. */
+  sessions: new Set(),
+});
 
 export function speech() {
   /** Android only: what was asked for before the engine started. stop() does not reach it. */
   let early = isIos() ? null : [];
+  /** iOS only: the first utterance loads the voice, which stop() does not undo. */
+  let voiceLoaded = null;
   let isShutDown = false;
   let current = null;
   let queue = [];
@@ -18,6 +26,7 @@ export function speech() {
   async function speakQueue() {
     while (!current && queue.length > 0) {
       const utterance = (current = queue.shift());
+      if (isIos()) await (voiceLoaded ??= after(phone.speech.startMs));
       await after(phone.speech.latencyMs);
       if (current !== utterance) return;
       utterance.onStart?.();
@@ -30,7 +39,7 @@ export function speech() {
   }
 
   async function startEngine() {
-    await after(ENGINE_START_MS);
+    await after(phone.speech.startMs);
     queue = early;
     early = null;
     void speakQueue();
@@ -39,6 +48,8 @@ export function speech() {
   return {
     speak(text, options) {
       if (isShutDown) return;
+      const isOwn = options.useApplicationAudioSession === false;
+      if (isIos()) phone.speech.sessions.add(isOwn ? 'own' : phone.audio.category);
       if (early) return void (early.push({ text, ...options }) === 1 && startEngine());
       queue.push({ text, ...options });
       void speakQueue();
