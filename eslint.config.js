@@ -50,6 +50,20 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['app/**', 'components/**'],
+    ignores: ['**/*.web.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Property[key.name=/^(animation|transition)(Name|Property|Duration)$/]',
+          message:
+            'Reanimated dates CSS animations and transitions from a cached time, which can be seconds old and cannot be corrected. Use components/session/motion.',
+        },
+      ],
+    },
+  },
+  {
     files: ['*.js', 'tests/**', 'scripts/**'],
     languageOptions: { globals: globalsNamed(['__dirname', 'Buffer']) },
   },

@@ -17,7 +17,7 @@ const idFor = (kind: string, serial: number) => `${kind}-${serial}`.padStart(36,
 export function sessionOn(day: Day, seconds: number, minuteOfDay = 8 * 60): Session {
   const startedAtMs = startOf(day).getTime() + minuteOfDay * 60_000;
   const start = sessionStart(idFor('session', startedAtMs), CLASSIC, startedAtMs);
-  return sessionRecord(start, seconds * 1000);
+  return sessionRecord(start, { positionMs: seconds * 1000, practisedMs: seconds * 1000 });
 }
 
 export function entryOn(day: Day, text: string, fields: Partial<JournalEntry> = {}): JournalEntry {

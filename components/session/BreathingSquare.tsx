@@ -1,36 +1,36 @@
-import { memo, useDeferredValue, useState } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 
 import { HALF_SIDE } from '@/lib/breathing/square';
 import type { Timeline } from '@/lib/breathing/timeline';
 import { usePalette } from '@/lib/theme/usePalette';
-import { elapsedNowMs, isRunning, useLiveSession } from '@/stores/liveSessionStore';
 
-import { squareMotion, TAIL_LENGTH } from './squareMotion';
+import { Moving } from './motion';
+import { squareMotions, TAIL_LENGTH } from './squareMotions';
 import { centred, Dot, Glow, LINE_WIDTH, roundedSquare, Tail } from './squareParts';
 import { useReduceMotion } from './useReduceMotion';
 
 const DOT_SIZE = 0.15;
+const FILL = StyleSheet.absoluteFillObject;
 
 interface Props {
   timeline: Timeline;
   size: number;
 }
 
-/** Takes its place from the session's clock as it mounts, and moves by itself from then on. */
-function Layers(props: Props & { isRunning: boolean; mayMove: boolean }) {
-  const { timeline, size, isRunning, mayMove } = props;
+/** Its parts follow the session's clock by themselves, so no phase or pause renders it again. */
+export const BreathingSquare = memo(function BreathingSquare({ timeline, size }: Props) {
+  const mayMove = !useReduceMotion();
   const { accent, background } = usePalette();
-  const [motion] = useState(() => squareMotion(timeline, size, elapsedNowMs(), isRunning));
+  const { swell, glow, travel, grow } = useMemo(
+    () => squareMotions(timeline, size),
+    [timeline, size],
+  );
   const lineSize = 2 * HALF_SIDE * size + LINE_WIDTH;
   const lineColor = mayMove ? `${accent}59` : accent;
 
-  return (
-    <Animated.View
-      testID="session-square"
-      style={[StyleSheet.absoluteFill, mayMove && motion.swell]}
-    >
+  const parts = (
+    <>
       {/* The line is what shows of this square around the next, so the tail follows its corners. */}
       <View
         style={[
@@ -39,39 +39,36 @@ function Layers(props: Props & { isRunning: boolean; mayMove: boolean }) {
         ]}
       >
         {mayMove && (
-          <Animated.View style={[centred(lineSize, 2 * TAIL_LENGTH * size), motion.travel]}>
-            <Animated.View style={[StyleSheet.absoluteFill, motion.grow]}>
+          <Moving motion={travel} style={centred(lineSize, 2 * TAIL_LENGTH * size)}>
+            <Moving motion={grow} style={FILL}>
               <Tail />
-            </Animated.View>
-          </Animated.View>
+            </Moving>
+          </Moving>
         )}
       </View>
       <View style={[roundedSquare(size, -LINE_WIDTH / 2), { backgroundColor: background }]} />
-      <Animated.View
-        testID="session-glow"
-        renderToHardwareTextureAndroid
-        style={[StyleSheet.absoluteFill, motion.glow]}
-      >
+      <Moving testID="session-glow" renderToHardwareTextureAndroid motion={glow} style={FILL}>
         <Glow size={size} />
-      </Animated.View>
+      </Moving>
       {mayMove && (
-        <Animated.View testID="session-dot" style={[centred(size, DOT_SIZE * size), motion.travel]}>
+        <Moving testID="session-dot" motion={travel} style={centred(size, DOT_SIZE * size)}>
           <Dot />
-        </Animated.View>
+        </Moving>
       )}
-    </Animated.View>
+    </>
   );
-}
 
-export const BreathingSquare = memo(function BreathingSquare({ timeline, size }: Props) {
-  const mayMove = !useReduceMotion();
-  // Deferred, so that building the animations does not hold up the phase's label.
-  const running = useDeferredValue(useLiveSession(({ live }) => isRunning(live)));
-  // A new key starts the layers afresh from the clock: at the start, a pause and a resume.
-  const key = `${running} ${mayMove} ${size}`;
   return (
     <View aria-hidden style={{ width: size, height: size }}>
-      <Layers key={key} timeline={timeline} size={size} isRunning={running} mayMove={mayMove} />
+      {mayMove ? (
+        <Moving testID="session-square" motion={swell} style={FILL}>
+          {parts}
+        </Moving>
+      ) : (
+        <View testID="session-square" style={FILL}>
+          {parts}
+        </View>
+      )}
     </View>
   );
 });

@@ -9,18 +9,18 @@ import { useIsVoiceOn } from '@/stores/soundStore';
 
 const GUIDED_SESSIONS = 3;
 
-function labelOf({ status, elapsedMs, moment }: LiveSession) {
+function labelOf({ status, settleMs, moment }: LiveSession) {
   if (status === 'waiting') return '';
-  return elapsedMs < 0 ? 'Settle in' : PHASE_LABELS[moment.phase];
+  return settleMs > 0 ? 'Settle in' : PHASE_LABELS[moment.phase];
 }
 
-function countOf({ status, elapsedMs, moment }: LiveSession) {
+function countOf({ status, settleMs, moment }: LiveSession) {
   if (status === 'waiting') return '';
-  return elapsedMs < 0 ? Math.ceil(-elapsedMs / 1000) : moment.count;
+  return settleMs > 0 ? Math.ceil(settleMs / 1000) : moment.count;
 }
 
-function noteOf({ status, elapsedMs, moment, timeline }: LiveSession, isBeginner: boolean) {
-  if (status === 'waiting' || elapsedMs < 0) return '';
+function noteOf({ status, settleMs, moment, timeline }: LiveSession, isBeginner: boolean) {
+  if (status === 'waiting' || settleMs > 0) return '';
   if (isBeginner && moment.cycle === 1) return PHASE_GUIDANCE[moment.phase];
   return isLastCycle(moment, timeline) ? 'Last cycle' : '';
 }

@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
-/** Reanimated reads the setting once, at launch; this also follows later changes. */
+import { useReducedMotion } from './motion';
+
+/** The driver knows the setting at once, on a phone as it was at launch. This follows changes. */
 export function useReduceMotion(): boolean {
   const [reduced, setReduced] = useState(useReducedMotion());
   useEffect(() => {

@@ -16,8 +16,8 @@ import {
 export function useSessionLifecycle() {
   const isFocused = useIsFocused();
   const inFront = useDevice((state) => state.inFront);
-  // Each session has its own. Watching the status would render the whole screen at the first cue.
-  const timeline = useLiveSession(({ live }) => live?.timeline);
+  // Watching the status would render the whole screen at the first cue.
+  const sessionId = useLiveSession(({ live }) => live?.id);
 
   useLayoutEffect(() => {
     openSession();
@@ -34,13 +34,13 @@ export function useSessionLifecycle() {
     if (!isWaiting || !isFocused || !inFront) return;
     const frame = requestAnimationFrame(runSession);
     return () => cancelAnimationFrame(frame);
-  }, [timeline, isFocused, inFront]);
+  }, [sessionId, isFocused, inFront]);
 
   useEffect(() => {
     if (!isFocused) pauseSession();
     // Asked afresh: on the first render the session is not open yet.
     else if (!useLiveSession.getState().live) router.replace('/summary');
-  }, [timeline, isFocused]);
+  }, [sessionId, isFocused]);
 
   useEffect(() => {
     if (Platform.OS !== 'android' || !isFocused) return;

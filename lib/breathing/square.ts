@@ -1,3 +1,4 @@
+// The worklets here also run on a phone's UI thread.
 import { momentAt, type Moment, type Timeline } from './timeline';
 
 /** The square, as shares of the picture that holds it, measured from the picture's middle. */
@@ -22,6 +23,7 @@ export interface Pose {
 
 /** It eases in and out, as a breath does. */
 function fullnessAt({ phase, progress }: Moment): number {
+  'worklet';
   const eased = (1 - Math.cos(Math.PI * progress)) / 2;
   if (phase === 'inhale') return eased;
   if (phase === 'exhale') return 1 - eased;
@@ -30,6 +32,7 @@ function fullnessAt({ phase, progress }: Moment): number {
 
 /** Lap 0 is the middle of the bottom-left corner. From there the dot goes up, at an even speed. */
 function dotAt(lap: number) {
+  'worklet';
   const side = Math.floor(lap * 4);
   // Work on the left side, measuring upwards from its middle, then turn the result into place.
   const along = (lap * 4 - side - 0.5) * SIDE_LENGTH;
@@ -45,22 +48,20 @@ function dotAt(lap: number) {
   };
 }
 
-export const poseAt = (moment: Moment): Pose => ({
-  fullness: fullnessAt(moment),
-  ...dotAt(moment.lap),
-});
+export function poseAt(timeline: Timeline, positionMs: number): Pose {
+  'worklet';
+  const moment = momentAt(timeline, positionMs);
+  return { fullness: fullnessAt(moment), ...dotAt(moment.lap) };
+}
 
-/** One cycle, as poses to move between. `at` goes from 0 to 1. */
-export function posesOfCycle(timeline: Timeline): { at: number; pose: Pose }[] {
-  const oneCycle = { ...timeline, cycles: 1, totalMs: timeline.cycleMs };
-  const times = timeline.spans.flatMap(({ startMs, durationMs, sides }) => {
+/** Places from the start of the first cycle to its end, whose poses straight lines may join. */
+export function keyPositionsMs({ spans, cycleMs }: Timeline): number[] {
+  const positions = spans.flatMap(({ startMs, durationMs, sides }) => {
     const count = sides * POSES_PER_SIDE;
     return Array.from({ length: count }, (_, index) => startMs + (durationMs * index) / count);
   });
-  return [...times, timeline.cycleMs].map((ms) => ({
-    at: ms / timeline.cycleMs,
-    pose: poseAt(momentAt(oneCycle, ms)),
-  }));
+  // Just short of the end, where the heading would start again from zero.
+  return [...positions, cycleMs - 0.001];
 }
 
 /** How long the dot takes to go that far from its start. */

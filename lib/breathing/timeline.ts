@@ -61,10 +61,11 @@ export function timelineOf(pattern: Rhythm & Pick<Pattern, 'endMode' | 'endValue
   return { spans, countMs, cycleMs, cycles, totalMs: cycles * cycleMs };
 }
 
-/** Everything a session shows or signals, from the time practised. */
-export function momentAt(timeline: Timeline, practisedMs: number): Moment {
+/** Everything a session shows or signals, at a place in its timeline. */
+export function momentAt(timeline: Timeline, positionMs: number): Moment {
+  'worklet';
   const { spans, countMs, cycleMs, cycles, totalMs } = timeline;
-  const atMs = Math.min(Math.max(practisedMs, 0), totalMs);
+  const atMs = Math.min(Math.max(positionMs, 0), totalMs);
   const cyclesDone = Math.min(Math.floor(atMs / cycleMs), cycles - 1);
   const intoCycleMs = atMs - cyclesDone * cycleMs;
 
@@ -86,10 +87,12 @@ export function momentAt(timeline: Timeline, practisedMs: number): Moment {
   };
 }
 
-/** The next instant at which the count or the seconds left change. Negative while settling in. */
-export function nextChangeMs({ countMs, totalMs }: Timeline, elapsedMs: number): number {
-  if (elapsedMs < 0) return (Math.floor(elapsedMs / 1000) + 1) * 1000;
-  const nextCountMs = (Math.floor(elapsedMs / countMs) + 1) * countMs;
-  const nextSecondMs = totalMs - (Math.ceil((totalMs - elapsedMs) / 1000) - 1) * 1000;
+/** The next place at which the count or the seconds left change. */
+export function nextChangeMs({ countMs, totalMs }: Timeline, positionMs: number): number {
+  const nextCountMs = (Math.floor(positionMs / countMs) + 1) * countMs;
+  const nextSecondMs = totalMs - (Math.ceil((totalMs - positionMs) / 1000) - 1) * 1000;
   return Math.min(nextCountMs, nextSecondMs);
 }
+
+export const isLastPhase = ({ step }: Moment, { cycles, spans }: Timeline) =>
+  step === cycles * spans.length - 1;

@@ -1,3 +1,4 @@
+import type { Reach } from '@/lib/breathing/runner';
 import { timelineOf } from '@/lib/breathing/timeline';
 import type { Day, Pattern, Session } from '@/types/records';
 
@@ -22,8 +23,8 @@ export const sessionStart = (id: string, pattern: Pattern, startedAtMs: number):
   utcOffsetMin: utcOffsetMinAt(startedAtMs),
 });
 
-/** The record of a session after `practisedMs`. Paused time is no part of it. */
-export function sessionRecord(start: SessionStart, practisedMs: number): Session {
+/** The record of a session that has come this far. Paused time is no part of it. */
+export function sessionRecord(start: SessionStart, { positionMs, practisedMs }: Reach): Session {
   const { inhale, hold1, exhale, hold2, secondsPerCount } = start.pattern;
   const { cycleMs, totalMs } = timelineOf(start.pattern);
   const durationSec = Math.floor(practisedMs / 1000);
@@ -37,8 +38,8 @@ export function sessionRecord(start: SessionStart, practisedMs: number): Session
     endedAt,
     utcOffsetMin: start.utcOffsetMin,
     durationSec,
-    cycles: Math.floor(practisedMs / cycleMs),
-    completed: practisedMs >= totalMs,
+    cycles: Math.floor(positionMs / cycleMs),
+    completed: positionMs >= totalMs,
     calmRating: null,
     healthSynced: false,
     healthSampleId: null,

@@ -13,13 +13,18 @@ const OPTIONS = { language: 'en', rate: 0.85, useApplicationAudioSession: true }
 
 let starting: Promise<void> | undefined;
 let hasStarted = false;
-let missedLastWords = false;
+/** A phone's voice has to show that it works: a phone may have none. */
+let isWorking = Platform.OS === 'web';
 /** The timer of the words that have yet to begin. */
 let lateTimer: ReturnType<typeof setTimeout> | undefined;
 
 /** Saying nothing loads a phone's voice. */
-const warmUp = () =>
-  new Promise((resolve) => Speech.speak(' ', { ...OPTIONS, onDone: resolve, onError: resolve }));
+async function warmUp() {
+  await new Promise<void>((resolve) => {
+    Speech.speak(' ', { ...OPTIONS, onDone: resolve, onError: () => resolve() });
+  });
+  isWorking = true;
+}
 
 async function startEngine() {
   if (Platform.OS === 'ios') {
@@ -51,10 +56,10 @@ export const voice = {
   prepare: () => void bestEffort(started),
 
   /**
-   * False while the engine starts, and after it has failed to speak in time. A phone may have no
-   * engine, and Android shuts it down for good when an Activity is destroyed.
+   * False while the engine starts, and after it has failed to speak in time. Android shuts it down
+   * for good when an Activity is destroyed.
    */
-  isWorking: () => hasStarted && !missedLastWords,
+  isWorking: () => isWorking,
 
   /**
    * Cuts off any earlier words, and drops these unless they begin within `patienceMs`. Only a
@@ -63,14 +68,14 @@ export const voice = {
   say(words: string, volume: number, patienceMs = 0) {
     hush();
     function giveUp() {
-      missedLastWords = true;
+      isWorking = false;
       hush();
     }
     const timer = setTimeout(giveUp, Math.max(patienceMs, LEAST_PATIENCE_MS));
     lateTimer = timer;
     function onStart() {
       clearTimeout(timer);
-      missedLastWords = false;
+      isWorking = true;
     }
     void bestEffort(async () => {
       await started();

@@ -1,6 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 
 import { CLOSING_WORDS, spokenCue } from '@/lib/breathing/phaseWords';
+import { isLastPhase } from '@/lib/breathing/timeline';
 import { pulse } from '@/lib/services/haptics';
 import { keepScreenAwake } from '@/lib/services/keepAwake';
 import { reminderScheduler } from '@/lib/services/reminders';
@@ -18,14 +19,16 @@ import { settings } from '../settingsStore';
 
 /** Null while no phase is under way: waiting, settling in or paused. */
 function stepShown(live: LiveSession | null): number | null {
-  return live && isRunning(live) && live.elapsedMs >= 0 ? live.moment.step : null;
+  return live && live.originMs !== null ? live.moment.step : null;
 }
 
 function signalPhase(live: LiveSession, before: LiveSession | null) {
-  const { phase } = live.moment;
-  if (isNewCue(live, before) && settings.get().hapticsOn && live.pattern.haptics) pulse(phase);
+  const { moment, timeline, pattern } = live;
+  if (isNewCue(live, before) && settings.get().hapticsOn && pattern.haptics) {
+    pulse(isLastPhase(moment, timeline) ? 'closing' : moment.phase);
+  }
   if (stepShown(live) !== null && stepShown(live) !== stepShown(before)) {
-    AccessibilityInfo.announceForAccessibility(spokenCue(live.moment, live.timeline));
+    AccessibilityInfo.announceForAccessibility(spokenCue(moment, timeline));
   }
 }
 

@@ -31,7 +31,8 @@ export const test = base.extend({
   ],
   baseURL: ({ server }, provide) => provide(server.url),
   msBetweenTaps: [1000, { option: true }],
-  page: async ({ page, msBetweenTaps }, provide) => {
+  hasRealClock: [false, { option: true }],
+  page: async ({ page, msBetweenTaps, hasRealClock }, provide) => {
     await page.addInitScript(paceTaps, msBetweenTaps);
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.message));
@@ -39,7 +40,7 @@ export const test = base.extend({
       window.vibrations = [];
       navigator.vibrate = (pattern) => window.vibrations.push({ pattern, at: performance.now() });
     });
-    await page.clock.install({ time: NOW });
+    if (!hasRealClock) await page.clock.install({ time: NOW });
     await provide(page);
     expect(errors).toEqual([]);
   },
@@ -82,11 +83,12 @@ export async function untilFirstPhase(page) {
   while ((await label.textContent()) === '') await page.clock.runFor(1);
 }
 
-/** The square's animations run on the browser's own clock. This holds them at a time practised. */
-export const holdSquareAt = (page, elapsedMs) =>
+/** The square follows the real clock, which Playwright's does not move. This holds it at a place. */
+export const holdSquareAt = (page, positionMs) =>
   page.evaluate((ms) => {
-    for (const animation of document.getAnimations().filter((each) => each.animationName)) {
+    const square = document.querySelector('[data-testid=session-square]');
+    for (const animation of square?.getAnimations({ subtree: true }) ?? []) {
       animation.pause();
-      animation.currentTime = ms + animation.effect.getTiming().delay;
+      animation.currentTime = ms;
     }
-  }, elapsedMs);
+  }, positionMs);

@@ -46,7 +46,7 @@ test('through leaving the app, a call and unplugged headphones, a session is rec
     await pass(60_000);
     expect(heard()).toEqual([MUSIC]);
     await begin();
-    await pass(90_000);
+    await pass(20_000);
     await end();
     await pass(5000);
     expect(textOf('session-time')).toMatch(/^Paused/);

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { CLASSIC } from '@/lib/breathing/patterns';
-import { HALF_SIDE, poseAt, posesOfCycle } from '@/lib/breathing/square';
+import { HALF_SIDE, keyPositionsMs, poseAt } from '@/lib/breathing/square';
 import { momentAt, timelineOf } from '@/lib/breathing/timeline';
 
 import { anyPattern } from '../support/arbitraries';
@@ -44,7 +44,7 @@ test('12-0-12-0 ends after an exhale', () => {
 
 test('the dot climbs the left side to inhale and goes on clockwise', () => {
   const timeline = timelineOf(CLASSIC);
-  const middles = [2000, 6000, 10_000, 14_000].map((ms) => poseAt(momentAt(timeline, ms)));
+  const middles = [2000, 6000, 10_000, 14_000].map((ms) => poseAt(timeline, ms));
   const at = (x, y, heading) => ({ x: expect.closeTo(x), y: expect.closeTo(y), heading });
   expect(middles).toMatchObject([
     at(-HALF_SIDE, 0, 0),
@@ -72,8 +72,7 @@ test('neither the dot nor the square jumps between phases, skipped ones included
     fc.property(anyPattern, (pattern) => {
       const timeline = timelineOf(pattern);
       for (const { startMs, durationMs } of timeline.spans) {
-        const [before, after] = [-1, 0].map((by) => momentAt(timeline, startMs + durationMs + by));
-        const [from, to] = [before, after].map(poseAt);
+        const [from, to] = [-1, 0].map((by) => poseAt(timeline, startMs + durationMs + by));
         expect(Math.hypot(to.x - from.x, to.y - from.y)).toBeLessThanOrEqual(mostPerMs);
         expect(to.fullness).toBeCloseTo(from.fullness, 3);
       }
@@ -85,11 +84,14 @@ test('moving straight between a cycle’s poses stays within a pixel of the true
   fc.assert(
     fc.property(anyPattern, fc.double({ min: 0, max: 0.9999, noNaN: true }), (pattern, at) => {
       const timeline = timelineOf(pattern);
-      const poses = posesOfCycle(timeline);
+      const poses = keyPositionsMs(timeline).map((ms) => ({
+        at: ms / timeline.cycleMs,
+        pose: poseAt(timeline, ms),
+      }));
       const next = poses.findIndex((each) => each.at > at);
       const [from, to] = [poses[next - 1], poses[next]];
       const share = (at - from.at) / (to.at - from.at);
-      const truth = poseAt(momentAt(timeline, at * timeline.cycleMs));
+      const truth = poseAt(timeline, at * timeline.cycleMs);
       for (const name of ['x', 'y', 'fullness']) {
         const drawn = from.pose[name] + share * (to.pose[name] - from.pose[name]);
         expect(Math.abs(drawn - truth[name])).toBeLessThan(1 / 440);

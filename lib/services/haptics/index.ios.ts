@@ -1,16 +1,18 @@
 import * as Haptics from 'expo-haptics';
 
-import type { Phase } from '@/types/records';
 import { bestEffort } from '@/utils/failures';
+
+import type { Feeling } from './types';
 
 const faintTick = () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Soft);
 
-/** Three feelings that can be told apart with eyes closed: one tap, a faint tick, a double tap. */
-const FEELINGS: Record<Phase, () => Promise<void>> = {
+/** They can be told apart with eyes closed: one tap, a faint tick, a double tap, a run of taps. */
+const FEELINGS: Record<Feeling, () => Promise<void>> = {
   inhale: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
   hold1: faintTick,
   exhale: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
   hold2: faintTick,
+  closing: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
 };
 
-export const pulse = (phase: Phase) => void bestEffort(FEELINGS[phase]);
+export const pulse = (feeling: Feeling) => void bestEffort(FEELINGS[feeling]);
