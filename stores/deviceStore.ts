@@ -1,10 +1,12 @@
 import { AppState, Platform, type AppStateStatus } from 'react-native';
 import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
+import { writeDatesFor } from '@/lib/practice/dates';
 import { dayEndMs, dayOf } from '@/lib/practice/days';
 import { watchConnection } from '@/lib/services/connectivity';
+import { deviceRegion } from '@/lib/services/region';
 import { watchScreenReader } from '@/lib/services/screenReader';
-import { firstWeekday } from '@/lib/services/week';
 import { refreshTimeZone } from '@/utils/timeZone';
 
 const CALENDAR_CHECK_MS = 60_000;
@@ -16,6 +18,12 @@ function calendarNow() {
   return { today: dayOf(nowMs), dayEndsAtMs: dayEndMs(nowMs) };
 }
 
+function adoptRegion() {
+  const region = deviceRegion();
+  writeDatesFor(region);
+  return region;
+}
+
 const isInFront = (state: AppStateStatus) => state !== 'background' && state !== 'inactive';
 
 export const useDevice = create(() => ({
@@ -23,13 +31,15 @@ export const useDevice = create(() => ({
   inFront: isInFront(AppState.currentState),
   /** Counts the times that the app has come to the front. */
   visits: 0,
-  /** 0 is Sunday. */
-  firstWeekday: firstWeekday(),
+  region: adoptRegion(),
   online: true,
   hasScreenReader: false,
 }));
 
-export const useFirstWeekday = () => useDevice((state) => state.firstWeekday);
+/** Renders again when the way of writing dates and times has changed. */
+export const useRegion = () => useDevice(useShallow((state) => state.region));
+
+export const useFirstWeekday = () => useRegion().firstWeekday;
 
 let calendarTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -47,7 +57,7 @@ function setInFront(inFront: boolean) {
   useDevice.setState(({ visits }) => ({
     inFront,
     visits: inFront ? visits + 1 : visits,
-    firstWeekday: firstWeekday(),
+    region: adoptRegion(),
   }));
 }
 

@@ -9,7 +9,7 @@ import { Choice } from '@/components/ui/Choice';
 import { Field } from '@/components/ui/Field';
 import { MultiChoice } from '@/components/ui/MultiChoice';
 import { useLock } from '@/components/unlock/useLock';
-import { weekdayName, weekdaysFrom } from '@/lib/practice/days';
+import { shortWeekdayName, weekdayName, weekdaysFrom } from '@/lib/practice/days';
 import { readReminderForm, reminderFormOf } from '@/lib/reminders/form';
 import { TRIGGER_LABELS } from '@/lib/reminders/list';
 import { refusalOfNewPlace } from '@/lib/reminders/rules';
@@ -23,7 +23,7 @@ import { TimeField } from './TimeField';
 
 const weekdayOption = (value: number) => ({
   value,
-  label: weekdayName(value).slice(0, 3),
+  label: shortWeekdayName(value),
   spoken: weekdayName(value),
 });
 const WHEN = TRIGGERS.map((value) => ({ value, label: TRIGGER_LABELS[value] }));

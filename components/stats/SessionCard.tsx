@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { countsText } from '@/lib/breathing/patterns';
 import { dayText, wallClockOf, whenText } from '@/lib/practice/dates';
+import { useRegion } from '@/stores/deviceStore';
 import { journal } from '@/stores/journalStore';
 import { askUser } from '@/stores/questionStore';
 import { deleteSession, sessions } from '@/stores/sessionStore';
@@ -41,6 +42,7 @@ async function confirmDelete(session: Session) {
 }
 
 export const SessionCard = memo(function SessionCard({ session }: { session: Session }) {
+  useRegion();
   const title = titleOf(session);
   return (
     <Card className="mt-2 p-0">

@@ -1,40 +1,55 @@
-// Dates and times in the device's language. Each is formatted in UTC, from values that are already
-// local, so that a date and its time can never come from two zones.
+// Dates and times in English, in the region's order. Hermes's Intl cannot write them: it misses the
+// phone's 24-hour switch, and most regions have no English locale.
 import type { Day } from '@/types/records';
 import { MINUTE_MS } from '@/utils/units';
 
-import { utcOffsetMinAt } from './days';
+import { shortWeekdayName, utcOffsetMinAt, weekdayOf } from './days';
 
-const STYLES = {
-  full: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
-  date: { day: 'numeric', month: 'short', year: 'numeric' },
-  dayAndMonth: { day: 'numeric', month: 'short' },
-  month: { month: 'long', year: 'numeric' },
-  time: { hour: 'numeric', minute: '2-digit' },
-} satisfies Record<string, Intl.DateTimeFormatOptions>;
-
-type Style = keyof typeof STYLES;
-
-/** Kept, because making one is slow on Android. */
-const formats = new Map<Style, Intl.DateTimeFormat>();
-
-function inUtc(ms: number, style: Style): string {
-  // The calendar's grid is Gregorian, whatever the language's own calendar.
-  const options = { ...STYLES[style], timeZone: 'UTC', calendar: 'gregory' };
-  const format = formats.get(style) ?? new Intl.DateTimeFormat(undefined, options);
-  formats.set(style, format);
-  return format.format(ms);
+export interface Region {
+  regionCode: string | null;
+  uses24hourClock: boolean;
+  /** 0 is Sunday. */
+  firstWeekday: number;
 }
 
-export const dayText = (day: Day, style: Exclude<Style, 'time'> = 'full') =>
-  inUtc(Date.parse(day), style);
+/** The regions that say the month before the day. */
+const MONTH_FIRST = 'US AS GU MH MP VI CA PH CN TW JP KR MN HU LT'.split(' ');
+const MONTH_NAMES =
+  'January February March April May June July August September October November December'.split(
+    ' ',
+  );
 
-/** A time of day belongs to no zone, so pickers and formatting carry it in UTC. */
+let isMonthFirst = false;
+let is24Hour = true;
+
+/** Sets how all dates and times are written from now on. */
+export function writeDatesFor({ regionCode, uses24hourClock }: Region) {
+  isMonthFirst = MONTH_FIRST.includes(regionCode ?? '');
+  is24Hour = uses24hourClock;
+}
+
+/** "Tue, 16 Mar 2027", "16 Mar 2027", "16 Mar" or "March 2027". */
+export function dayText(day: Day, style: 'full' | 'date' | 'dayAndMonth' | 'month' = 'full') {
+  const at = new Date(day);
+  const year = at.getUTCFullYear();
+  const monthName = MONTH_NAMES[at.getUTCMonth()]!;
+  const month = monthName.slice(0, 3);
+  const dayAndMonth = isMonthFirst ? `${month} ${at.getUTCDate()}` : `${at.getUTCDate()} ${month}`;
+  const date = isMonthFirst ? `${dayAndMonth}, ${year}` : `${dayAndMonth} ${year}`;
+  const full = `${shortWeekdayName(weekdayOf(day))}, ${date}`;
+  return { full, date, dayAndMonth, month: `${monthName} ${year}` }[style];
+}
+
+/** A time of day belongs to no zone, so pickers carry it in UTC. */
 export const timeAsUtcDate = (time: string) => new Date(`2001-01-01T${time}:00.000Z`);
 export const timeOfUtcDate = (at: Date) => at.toISOString().slice(11, 16);
 
-/** `time` is HH:MM. */
-export const timeText = (time: string) => inUtc(timeAsUtcDate(time).getTime(), 'time');
+/** "19:30", or "7:30 PM". `time` is HH:MM. */
+export function timeText(time: string): string {
+  if (is24Hour) return time;
+  const hour = Number(time.slice(0, 2));
+  return `${hour % 12 || 12}:${time.slice(3)} ${hour < 12 ? 'AM' : 'PM'}`;
+}
 
 /** What a clock showed at that instant: where the offset is from, or without one, here. */
 export function wallClockOf(instant: string, utcOffsetMin: number | null = null) {

@@ -43,4 +43,6 @@ export const weekdayOf = (day: Day) => new Date(day).getUTCDay();
 
 export const weekdayName = (weekday: number): string => WEEKDAY_NAMES[weekday]!;
 
+export const shortWeekdayName = (weekday: number) => weekdayName(weekday).slice(0, 3);
+
 export const weekdayInitial = (weekday: number) => weekdayName(weekday).charAt(0);

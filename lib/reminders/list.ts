@@ -1,6 +1,6 @@
 // Reminders as the list shows them.
 import { timeText } from '@/lib/practice/dates';
-import { weekdayName, weekdaysFrom } from '@/lib/practice/days';
+import { shortWeekdayName, weekdaysFrom } from '@/lib/practice/days';
 import type { Reminder } from '@/types/records';
 
 import { coordinatesText } from './coordinates';
@@ -9,7 +9,7 @@ function weekdaysText(weekdays: number[], firstWeekday: number): string {
   if (weekdays.length === 7) return 'Every day';
   return weekdaysFrom(firstWeekday)
     .filter((weekday) => weekdays.includes(weekday))
-    .map((weekday) => weekdayName(weekday).slice(0, 3))
+    .map(shortWeekdayName)
     .join(', ');
 }
 

@@ -224,7 +224,7 @@ test('every widget state fits every size', async ({ page }) => {
 test('a screen that throws offers a way back', async ({ page }) => {
   await open(page, { sessions: [sessionOn(TODAY, 300)] });
   await page.getByTestId('home-start').waitFor();
-  await page.evaluate(() => (window.Intl = undefined));
+  await page.evaluate(() => delete Date.prototype.getUTCMonth);
   await goToTab(page, 'Stats');
   await button(page, 'Back to Home').click();
   await expect(page.getByTestId('home-minutes')).toHaveText('5');

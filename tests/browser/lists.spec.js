@@ -1,5 +1,5 @@
 import { sessionOn, yearsOfPractice } from '../../scripts/history';
-import { button, expect, open, shown, test, TODAY } from './app';
+import { button, expect, field, open, shown, test, TODAY } from './app';
 
 test('deleting far down keeps the place in the list', async ({ page }) => {
   await open(page, { sessions: yearsOfPractice(1, 3, TODAY).sessions }, '/stats');
@@ -33,16 +33,26 @@ test('the editor grows with a long text', async ({ page }) => {
     .toBeLessThan(2);
 });
 
-for (const [locale, week, date] of [
-  ['en-US', 'Mar 14 – Mar 20, 2027', /^Tue, Mar 16, 2027, 8:00\sAM$/],
-  ['en-GB', '15 Mar – 21 Mar 2027', /^Tue,? 16 Mar 2027, 0?8:00$/],
+for (const [locale, week, date, evening] of [
+  ['en-US', 'Mar 14 – Mar 20, 2027', 'Tue, Mar 16, 2027, 8:00 AM', '7:30 PM'],
+  ['en-GB', '15 Mar – 21 Mar 2027', 'Tue, 16 Mar 2027, 08:00', '19:30'],
+  ['de', '15 Mar – 21 Mar 2027', 'Tue, 16 Mar 2027, 08:00', '19:30'],
+  ['ar-EG', '13 Mar – 19 Mar 2027', 'Tue, 16 Mar 2027, 8:00 AM', '7:30 PM'],
 ]) {
   test.describe(locale, () => {
     test.use({ locale });
-    test('dates and weeks follow the browser', async ({ page }) => {
+    test('dates, weeks and times are in English, in the region’s way', async ({ page }) => {
       await open(page, { sessions: [sessionOn(TODAY, 300)] }, '/stats');
       await expect(shown(page, week)).toBeVisible();
       await expect(shown(page, date)).toBeVisible();
+
+      await page.goto('/goals');
+      await button(page, 'New reminder').click();
+      await field(page, 'Time').clear();
+      await field(page, 'Time').pressSequentially('19:30');
+      await button(page, 'Save').click();
+      await shown(page, evening).click();
+      await expect(field(page, 'Time')).toHaveValue(evening);
     });
   });
 }

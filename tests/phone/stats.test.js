@@ -9,6 +9,7 @@ import {
   pass,
   practise,
   screen,
+  setAppState,
   shows,
   store,
   stored,
@@ -85,6 +86,25 @@ test.each([
   await onStats({ sessions: [sessionOn(TODAY, 300)] });
   expect(shows(title)).toBe(true);
   expect(shows(/^Mon, Mar 15, 2027, 8:00\sAM$/)).toBe(true);
+});
+
+test('dates follow the region, and times the 24-hour switch as soon as it is changed', async () => {
+  phone.regionCode = 'DE';
+  await onStats({ sessions: [sessionOn(TODAY, 300, 19 * 60)] });
+  expect(shows('Mon, 15 Mar 2027, 7:00 PM')).toBe(true);
+  await tap('Settings');
+  await tap('Goals & reminders');
+  await tap('New reminder');
+  await tap('Save');
+  expect(shows('8:00 AM')).toBe(true);
+
+  await setAppState('background');
+  phone.uses24hourClock = true;
+  await setAppState('active');
+  expect(shows('08:00')).toBe(true);
+  await tap('Back');
+  await tap('Stats');
+  expect(shows('Mon, 15 Mar 2027, 19:00')).toBe(true);
 });
 
 test('a session and its note from Tokyo keep Tokyo’s date and time in New York', async () => {
