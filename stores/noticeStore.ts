@@ -3,12 +3,21 @@ import { create } from 'zustand';
 /** For a notice that something other than the user may take away. */
 type Topic = 'draft' | 'interrupted';
 
-/** One message that stays on screen until it is dismissed or replaced. */
-export const useNotice = create<{ text: string | null; topic?: Topic }>(() => ({ text: null }));
+interface Notice {
+  text: string | null;
+  topic?: Topic;
+}
+
+/** One message, which stays until it is dismissed or replaced, or its screen is left. */
+export const useNotice = create<Notice>(() => ({ text: null }));
 
 export const showNotice = (text: string | null, topic?: Topic) =>
   useNotice.setState({ text, topic });
 
 export function dismissNotice(topic: Topic) {
   if (useNotice.getState().topic === topic) showNotice(null);
+}
+
+export function dismissIfCurrent(notice: Notice) {
+  if (useNotice.getState() === notice) showNotice(null);
 }

@@ -1,10 +1,10 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useSyncExternalStore } from 'react';
+import { useCallback, useContext, useEffect, useSyncExternalStore } from 'react';
 import { ScrollView } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { readRemaining } from '@/stores/allData';
-import { showNotice, useNotice } from '@/stores/noticeStore';
+import { dismissIfCurrent, showNotice, useNotice } from '@/stores/noticeStore';
 import { dismissDamage, retrySaving, useStorage } from '@/stores/storageStore';
 
 /** Screens behind the one in front stay mounted, and must not announce the same message again. */
@@ -25,8 +25,15 @@ function useIsInFront() {
 /** What the user must know about their data, on whichever screen they are. */
 export function Notices() {
   const { saveFailed, readFailed, damageFound } = useStorage();
-  const { text } = useNotice();
+  const notice = useNotice();
   const isInFront = useIsInFront();
+  const { text } = notice;
+
+  // A notice goes with the screen that showed it. One that no screen has shown waits for the next.
+  useEffect(() => {
+    if (isInFront && notice.text) return () => dismissIfCurrent(notice);
+  }, [isInFront, notice]);
+
   if (!isInFront || !(saveFailed || readFailed || damageFound || text)) return null;
 
   return (
