@@ -9,24 +9,26 @@ const SOON_MS = 350;
 /** Less than the distance between the middles of two neighbouring controls. */
 const NEAR_POINTS = 32;
 
+/** The latest tap that counted. */
 let lastTap: Tap | null = null;
-let nextTapCounts = false;
-
-export const isNear = (a: Tap, b: Tap) => Math.hypot(a.x - b.x, a.y - b.y) <= NEAR_POINTS;
-
-/** Whether a tap only repeats the one before, and would land on whatever has appeared since. */
-export function isRepeat(tap: Tap): boolean {
-  const isDouble = !!lastTap && tap.atMs - lastTap.atMs <= SOON_MS && isNear(tap, lastTap);
-  const counts = nextTapCounts;
-  nextTapCounts = false;
-  return isDouble && !counts;
-}
+let isGuarded = false;
 
 export function noteTap(tap: Tap) {
   lastTap = tap;
 }
 
-/** For a control that stays in place and is meant to be tapped quickly, such as a stepper. */
-export function letNextTapCount() {
-  nextTapCounts = true;
+/** For a tap that must not act twice, or that puts something new under the finger. */
+export function guardAgainstRepeat() {
+  isGuarded = true;
+}
+
+const isSoonAndNear = (tap: Tap, before: Tap) =>
+  tap.atMs - before.atMs <= SOON_MS &&
+  Math.hypot(tap.x - before.x, tap.y - before.y) <= NEAR_POINTS;
+
+/** Whether a tap only repeats a guarded one. Any other tap ends the guard. */
+export function dropsTap(tap: Tap): boolean {
+  const isRepeat = isGuarded && lastTap !== null && isSoonAndNear(tap, lastTap);
+  if (!isRepeat) isGuarded = false;
+  return isRepeat;
 }

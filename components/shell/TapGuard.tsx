@@ -1,7 +1,9 @@
 import { useRef, type ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 
-import { isNear, isRepeat, noteTap, type Tap } from '@/utils/doubleTap';
+import { dropsTap, noteTap, type Tap } from '@/utils/doubleTap';
+
+import { useNewScreenGuard } from './useNewScreenGuard';
 
 // The touch's own time, because a busy thread may handle it much later.
 const tapOf = ({ nativeEvent }: GestureResponderEvent): Tap => ({
@@ -10,26 +12,22 @@ const tapOf = ({ nativeEvent }: GestureResponderEvent): Tap => ({
   atMs: nativeEvent.timestamp,
 });
 
-/** Makes a double tap one tap, for every control inside: it takes the second touch for itself. */
+/** Makes a guarded double tap one tap: it takes the second touch for itself. */
 export function TapGuard({ children }: { children: ReactNode }) {
-  const touchStart = useRef<Tap | null>(null);
+  const isDropped = useRef(false);
+  useNewScreenGuard();
 
   function takesTouch(event: GestureResponderEvent) {
-    touchStart.current = tapOf(event);
-    return isRepeat(touchStart.current);
+    isDropped.current = dropsTap(tapOf(event));
+    return isDropped.current;
   }
 
-  function noteUnlessDragged(event: GestureResponderEvent) {
-    const touchEnd = tapOf(event);
-    if (touchStart.current && isNear(touchStart.current, touchEnd)) noteTap(touchEnd);
+  function endTouch(event: GestureResponderEvent) {
+    if (!isDropped.current) noteTap(tapOf(event));
   }
 
   return (
-    <View
-      className="flex-1"
-      onStartShouldSetResponderCapture={takesTouch}
-      onTouchEnd={noteUnlessDragged}
-    >
+    <View className="flex-1" onStartShouldSetResponderCapture={takesTouch} onTouchEnd={endTouch}>
       {children}
     </View>
   );

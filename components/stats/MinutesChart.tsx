@@ -9,7 +9,6 @@ import type { Period } from '@/lib/practice/periods';
 import { wholeMinutes, type SecondsByDay } from '@/lib/practice/streak';
 import { usePalette } from '@/lib/theme/usePalette';
 import type { Day } from '@/types/records';
-import { letNextTapCount } from '@/utils/doubleTap';
 import { practiceText } from '@/utils/words';
 
 const HEIGHT = 140;
@@ -62,7 +61,6 @@ export function MinutesChart({ period: { days, title }, seconds, goalMinutes }: 
   const labelled = practised.filter((day) => isWeek || day === singled);
 
   function readTouch({ nativeEvent }: GestureResponderEvent) {
-    letNextTapCount();
     setTouchedDay(days[Math.floor((nativeEvent.locationX / width) * days.length)]);
   }
 

@@ -9,7 +9,7 @@ import { twMerge } from 'tailwind-merge';
 
 import type { ColorToken } from '@/lib/theme/palette';
 import { usePalette } from '@/lib/theme/usePalette';
-import { letNextTapCount } from '@/utils/doubleTap';
+import { guardAgainstRepeat } from '@/utils/doubleTap';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -51,7 +51,7 @@ export interface ButtonProps extends Omit<PressableProps, 'children'> {
   variant?: keyof typeof LABEL_COLORS;
   size?: 'icon' | keyof typeof LABEL_VARIANTS;
   busy?: boolean;
-  /** Quick taps all count, as on a stepper. Elsewhere a double tap is one tap. */
+  /** Quick taps all count, as on a stepper or a switch. Otherwise a double tap is one tap. */
   repeats?: boolean;
 }
 
@@ -62,14 +62,14 @@ export function Button(props: ButtonProps) {
     variant = 'primary',
     size = 'regular',
     busy,
-    repeats,
+    repeats = props.role === 'switch',
     onPress,
     className,
     ...rest
   } = props;
 
   function press(event: GestureResponderEvent) {
-    if (repeats) letNextTapCount();
+    if (!repeats) guardAgainstRepeat();
     onPress?.(event);
   }
 

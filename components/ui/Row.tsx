@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
+import { guardAgainstRepeat } from '@/utils/doubleTap';
+
 import { Icon } from './Icon';
 import { ROW_CLASSES, RowWords, type Words } from './RowWords';
 
@@ -17,6 +19,12 @@ interface RowProps extends Words {
 
 export function Row({ onPress, aside, chosen, chevron = !aside, testID, ...words }: RowProps) {
   const role = chosen === undefined ? 'button' : 'radio';
+
+  function press() {
+    if (role === 'button') guardAgainstRepeat();
+    onPress?.();
+  }
+
   return (
     <View className="flex-row items-center">
       {onPress ? (
@@ -24,7 +32,7 @@ export function Row({ onPress, aside, chosen, chevron = !aside, testID, ...words
           role={role}
           testID={testID}
           aria-checked={chosen}
-          onPress={onPress}
+          onPress={press}
           className={twMerge(ROW_CLASSES, 'flex-1 active:bg-muted')}
         >
           <RowWords {...words} />

@@ -47,3 +47,35 @@ test('quick taps on a control that steps all count', async ({ page }) => {
   await doubleTap(page, previous, previous);
   await expect(shown(page, /^1 Mar/)).toBeVisible();
 });
+
+test('a weekday tapped off and on is on', async ({ page }) => {
+  await open(page, {}, '/reminder');
+  const monday = page.getByRole('checkbox', { name: 'Monday' });
+  await doubleTap(page, monday, page.getByRole('checkbox', { name: 'Monday', checked: false }));
+  await expect(monday).toBeChecked();
+});
+
+test('a tap that was dropped does not make the next one wait', async ({ page }) => {
+  await open(page, {}, '/session');
+  await doubleTap(page, page.getByTestId('session-pause'), button(page, 'Resume'));
+  await button(page, 'Resume').tap();
+  await expect(button(page, 'Pause')).toBeVisible();
+});
+
+test('Dim tapped on and off is off', async ({ page }) => {
+  await open(page, {}, '/session');
+  const dim = page.getByRole('switch', { name: 'Dim' });
+  await doubleTap(page, dim, page.getByRole('switch', { name: 'Dim', checked: true }));
+  await expect(dim).not.toBeChecked();
+});
+
+test('a locked choice presses nothing on the Pro screen that it opens', async ({ page }) => {
+  await open(page, {}, '/reminder');
+  const locked = page.getByRole('radio', { name: 'At a place' });
+  await page.evaluate(() => {
+    window.clicks = 0;
+    document.body.addEventListener('click', () => (window.clicks += 1), { capture: true });
+  });
+  await doubleTap(page, locked, button(page, 'Unlock Pro'));
+  expect(await page.evaluate(() => window.clicks)).toBe(1);
+});
