@@ -34,15 +34,19 @@ const LONGEST_NUMERAL = 40;
 export const overlongError = (text: string) =>
   text.trim().length > LONGEST_NUMERAL ? { error: 'This is too long.' } : undefined;
 
-export function readNumber(text: string, { min, max, decimals = 0 }: Range): Reading<number> {
-  const overlong = overlongError(text);
-  if (overlong) return overlong;
+/** NaN if the text is no number. */
+function typedNumber(text: string, decimals: number): number {
   let numeral = plainNumerals(text);
   // A whole-number field has no decimals, so there "1,000" and "1.000" are a thousand.
   if (decimals === 0) numeral = numeral.replace(/^([1-9]\d{0,2})[,.' ](\d{3})$/, '$1$2');
   numeral = numeral.replace(',', '.');
+  return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(numeral) ? Number(numeral) : NaN;
+}
 
-  const value = /^[+-]?(\d+\.?\d*|\.\d+)$/.test(numeral) ? Number(numeral) : NaN;
+export function readNumber(text: string, { min, max, decimals = 0 }: Range): Reading<number> {
+  const overlong = overlongError(text);
+  if (overlong) return overlong;
+  const value = typedNumber(text, decimals);
   const range = `from ${min} to ${max}`;
   const isPreciseEnough = Number(value.toFixed(decimals)) === value;
   const isValid = value >= min && value <= max && isPreciseEnough;
@@ -56,10 +60,13 @@ export function readNumber(text: string, { min, max, decimals = 0 }: Range): Rea
   };
 }
 
-/** The typed number one step on, kept in range. From anything but a number, the least. */
+/** The next multiple of `by` in its direction, kept in range. From anything but a number, the least. */
 export function steppedNumber(text: string, by: number, { min, max, decimals = 0 }: Range): string {
-  const { value } = readNumber(text, { min: -Infinity, max: Infinity, decimals });
-  const stepped = value === undefined ? min : Math.min(Math.max(value + by, min), max);
+  const value = overlongError(text) ? NaN : typedNumber(text, decimals);
+  if (Number.isNaN(value)) return String(min);
+  // Rounded first, because in floating point 0.7 / 0.1 falls short of 7.
+  const wholeSteps = Math.floor(Number((value / by).toFixed(6)));
+  const stepped = Math.min(Math.max((wholeSteps + 1) * by, min), max);
   return String(Number(stepped.toFixed(decimals)));
 }
 

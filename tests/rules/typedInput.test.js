@@ -5,7 +5,7 @@ import { readPlace } from '@/lib/reminders/place';
 import { readTime } from '@/lib/reminders/time';
 import { LIMITS } from '@/types/limits';
 import { routeOfLink } from '@/utils/links';
-import { readLine, readNumber, readText } from '@/utils/input';
+import { readLine, readNumber, readText, steppedNumber } from '@/utils/input';
 
 describe('numbers', () => {
   test.each(['1.5', '1,5', ' 1,50 ', '+1.5', '１．５', '١٫٥', '۱٫۵', '१.५', '\u200f1,5\u00a0'])(
@@ -64,6 +64,27 @@ describe('numbers', () => {
       ),
     );
   });
+});
+
+test.each([
+  ['1', 0.25, '1.25'],
+  ['1.3', 0.25, '1.5'],
+  ['1,3', -0.25, '1.25'],
+  ['1.25', -0.25, '1'],
+  ['2.555', 0.25, '2.75'],
+  ['2.555', -0.25, '2.5'],
+  ['0.7', 0.1, '0.8'],
+  ['3', 0.25, '3'],
+  ['0.5', -0.25, '0.5'],
+  ['9', -0.25, '3'],
+  ['', 0.25, '0.5'],
+  ['slow', -0.25, '0.5'],
+])('a pace of %j stepped by %d is %s', (text, by, stepped) =>
+  expect(steppedNumber(text, by, LIMITS.secondsPerCount)).toBe(stepped),
+);
+
+test('a count with a fraction steps to the whole numbers beside it', () => {
+  expect([-1, 1].map((by) => steppedNumber('6,5', by, LIMITS.inhale))).toEqual(['6', '7']);
 });
 
 test('text is measured in characters, and refused whole past its limit', () => {
