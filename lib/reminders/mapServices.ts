@@ -13,10 +13,13 @@ export interface LinkContent {
 const NUMBER = String.raw`([+-]?\d+(?:\.\d+)?)`;
 /** Two numbers and at most a label in brackets. "7,9 Rue Exemple" is an address. */
 const PAIR = new RegExp(String.raw`^(?:loc:)?${NUMBER} ?, ?${NUMBER} ?(?:\(.*\))?$`);
+const DECIMALS = String.raw`[+-]?\d+\.\d+ ?, ?[+-]?\d+\.\d+`;
+/** Where a link ends in a pair, the sender's sentence may go on. A second pair is a second place. */
+const PAIR_THEN_WORDS = new RegExp(String.raw`^((?:loc:)?${DECIMALS})(?![\w°]|.*${DECIMALS}).*`);
 
 /** `shape` captures a latitude, then a longitude. */
 function latLng(text: string | null | undefined, shape = PAIR): Coordinates | undefined {
-  const found = shape.exec(text?.trim() ?? '');
+  const found = shape.exec((text ?? '').trim().replace(PAIR_THEN_WORDS, '$1'));
   return found ? { lat: Number(found[1]), lng: Number(found[2]) } : undefined;
 }
 
@@ -56,8 +59,10 @@ const apple = ({ pathname, searchParams: query }: URL): LinkContent => ({
 
 const openStreetMap = ({ pathname, searchParams: query, hash }: URL): LinkContent => ({
   isRoute: pathname.startsWith('/directions'),
-  pin: latLng(`${query.get('mlat')},${query.get('mlon')}`) ?? latLng(query.get('query')),
-  namesPlace: /^\/(node|way|relation|search)/.test(pathname),
+  pin:
+    latLng(`${firstOf(query, 'mlat', 'lat')},${firstOf(query, 'mlon', 'lon')}`) ??
+    latLng(query.get('query')),
+  namesPlace: /^\/(node|way|relation|note|search)/.test(pathname),
   view: latLng(hash, pairAfter(String.raw`map=\d+/`, '/')),
 });
 

@@ -5,13 +5,15 @@ import { roundedCoordinates, typedCoordinates, type Coordinates } from './coordi
 import { geoLink, MAP_SERVICES, SHORT_LINK_HOST, type LinkContent } from './mapServices';
 
 const HOW = 'Enter latitude and longitude, such as 48.8584, 2.2945.';
+const NO_COORDINATES =
+  'This link holds no coordinates. If it is a short link, open it in a browser and paste the full address, or the latitude and longitude shown there.';
 const LONGEST_LINK = 2000;
 const LONGEST_TYPED = 100;
 
 const refusal = (cause: string) => ({ error: `${cause} ${HOW}` });
 
-/** At the start of a word: a scheme, or a host name with a path or a query. */
-const LINK_START = /(?:^|\s)(?=https?:\/\/|geo:|(?:[a-z\d-]+\.)+[a-z]{2,}[/?#])/i;
+/** After a space, bracket or quote: a scheme, or a host name with a path or a query. */
+const LINK_START = /[\s(<"“](?=https?:\/\/|geo:|(?:[a-z\d-]+\.)+[a-z]{2,}[/?#])/i;
 
 function contentOf(url: URL): LinkContent | undefined {
   if (url.protocol === 'geo:') return geoLink(url);
@@ -31,7 +33,7 @@ function readLink(link: string): Reading<Coordinates> {
   if (content.isRoute) return refusal('This link is a route, not one place.');
   if (content.pin) return { value: content.pin };
   if (content.namesPlace) return refusal('This link names a place without its coordinates.');
-  return content.view ? { value: content.view } : refusal('This link holds no coordinates.');
+  return content.view ? { value: content.view } : { error: NO_COORDINATES };
 }
 
 function readText(text: string): Reading<Coordinates> {
@@ -39,7 +41,8 @@ function readText(text: string): Reading<Coordinates> {
   // A shared link often comes after the place's name.
   const [, link, secondLink] = ` ${text}`.split(LINK_START);
   if (secondLink) return refusal('Paste one link only.');
-  if (link) return readLink(link.split('\n')[0]!.trim());
+  // A per cent sign that ends a word is the sender's own, and no escape.
+  if (link) return readLink(link.split('\n')[0]!.replace(/%\B/g, '').trim());
 
   if (text.length > LONGEST_TYPED) return refusal('This is too long to be a place.');
   const value = typedCoordinates(text);

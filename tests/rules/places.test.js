@@ -15,6 +15,9 @@ const LINKS_TO_THE_TOWER = [
   'https://maps.apple.com/?ll=48.8584,2.2945&q=Tower',
   'https://maps.apple.com/place?coordinate=48.8584%2C2.2945&name=Tower',
   'https://www.openstreetmap.org/?mlat=48.8584&mlon=2.2945#map=12/48.9/2.4',
+  'https://www.openstreetmap.org/query?lat=48.8584&lon=2.2945#map=12/48.80/2.40',
+  'https://www.openstreetmap.org/search?lat=48.8584&lon=2.2945',
+  'https://maps.apple.com/place?center=48.9,2.4&coordinate=48.8584,2.2945',
   'https://www.bing.com/maps?cp=48.9~2.4&sp=point.48.8584_2.2945_Tower',
   'https://yandex.ru/maps/?ll=2.4,48.9&pt=2.2945,48.8584&z=12',
   'https://yandex.com/maps/?ll=2.2945%2C48.8584&z=17',
@@ -29,12 +32,17 @@ test.each(LINKS_TO_THE_TOWER)('%s is the tower, however it is pasted', (link) =>
     ` ${link}\r\n`,
     `The tower\n${link}`,
     link.replace('https', 'HTTP'),
+    `${link}.`,
+    `${link}, see you there`,
+    `Meet at ${link} at 7.30, 100% sure!`,
+    `The tower (${link}).`,
+    `“${link}”`,
   ]) {
     expect(readPlace(pasted)).toEqual({ value: TOWER });
   }
 });
 
-test.each(['geo:48.8584,2.2945,35;u=10', 'geo:0,0?q=48.8584,2.2945(Tower)'])(
+test.each(['geo:48.8584,2.2945,35;u=10', 'geo:0,0?q=48.8584,2.2945(The tower) at noon'])(
   '%s is the tower',
   (link) => expect(readPlace(link)).toEqual({ value: TOWER }),
 );
@@ -55,7 +63,11 @@ test.each([
   ['https://maps.apple.com/?saddr=48.1,2.1&daddr=48.2,2.2', /is a route/],
   ['https://www.openstreetmap.org/directions?route=48.1,2.1;48.2,2.2#map=9/48/2', /is a route/],
   ['https://yandex.ru/maps/?pt=2.1,48.1~2.2,48.2', /names a place without/],
-  ['https://maps.app.goo.gl/abc123', /holds no coordinates/],
+  ['https://maps.google.com/?q=48.1,2.1 to 48.2,2.2', /names a place without/],
+  ['https://maps.google.com/?q=40.7,74.05W', /names a place without/],
+  ['https://www.openstreetmap.org/note/1#map=12/48.9/2.4', /names a place without/],
+  ['https://maps.app.goo.gl/abc123', /holds no coordinates.*open it.*paste the full address/],
+  ['https://osm.org/go/0BOdUuQ', /open it.*paste the full address/],
   ['https://example.com/?ll=2.29,48.85', /map service that the app does not know/],
   ['https://google.com.example.org/maps/@48.8,2.2,17z', /does not know/],
   ['https://maps.google.com/?q=1,2 https://maps.google.com/?q=3,4', /one link/],
