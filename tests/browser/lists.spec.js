@@ -1,27 +1,36 @@
 import { sessionOn, yearsOfPractice } from '../../scripts/history';
 import { button, expect, field, open, shown, test, TODAY } from './app';
 
+/** In the page: the bins in view, once they have stood still for 20 frames. */
+async function settledBins() {
+  const inView = () =>
+    [...document.querySelectorAll('[aria-label^="Delete the session"]')]
+      .map((bin) => ({ name: bin.ariaLabel, y: Math.round(bin.getBoundingClientRect().y) }))
+      .filter(({ y }) => y > 100 && y < 700);
+  let bins = [];
+  let stillFrames = 0;
+  while (stillFrames < 20) {
+    await new Promise(requestAnimationFrame);
+    const now = inView();
+    const isStill = now.length > 0 && JSON.stringify(now) === JSON.stringify(bins);
+    stillFrames = isStill ? stillFrames + 1 : 0;
+    bins = now;
+  }
+  return bins;
+}
+
 test('deleting far down keeps the place in the list', async ({ page }) => {
   await open(page, { sessions: yearsOfPractice(1, 3, TODAY).sessions }, '/stats');
   await page.getByTestId('stats-sessions').hover();
-  for (let turn = 0; turn < 60; turn += 1) {
-    await page.mouse.wheel(0, 600);
-    await page.waitForTimeout(80);
-  }
-  await page.waitForTimeout(800);
-  const binsInView = () =>
-    button(page, /^Delete the session/).evaluateAll((bins) =>
-      bins
-        .map((bin) => ({ name: bin.ariaLabel, y: Math.round(bin.getBoundingClientRect().y) }))
-        .filter(({ y }) => y > 100 && y < 700),
-    );
+  // Over 300 sessions down.
+  const november = button(page, /^Delete the session of .* Nov 2026/);
+  while ((await november.count()) === 0) await page.mouse.wheel(0, 600);
 
-  const [first, , third] = await binsInView();
+  const [first, , third] = await page.evaluate(settledBins);
   await button(page, third.name).click();
   await button(page, 'Delete').click();
   await expect(button(page, third.name)).toHaveCount(0);
-  await page.waitForTimeout(800);
-  expect((await binsInView())[0]).toEqual(first);
+  expect((await page.evaluate(settledBins))[0]).toEqual(first);
 });
 
 test('the editor grows with a long text', async ({ page }) => {
