@@ -32,3 +32,6 @@ export function listText(items: readonly string[]): string {
   const last = items.at(-1) ?? '';
   return items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${last}` : last;
 }
+
+/** Keeps a short phrase on one line. */
+export const unbroken = (phrase: string) => phrase.replaceAll(' ', '\u00a0');

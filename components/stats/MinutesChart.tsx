@@ -54,11 +54,16 @@ export function MinutesChart({ period: { days, title }, seconds, goalMinutes }: 
   const slotPercent = 100 / days.length;
   const totalSec = days.reduce((sum, day) => sum + secondsOn(day), 0);
 
-  // A month's bars are too close for a number each, so the tallest has one, or the one touched.
+  // A number is wider than a month's bars, so only the tallest has room for one.
   const practised = days.filter(secondsOn);
-  const touched = days.find((day) => day === touchedDay);
-  const singled = touched ?? practised.find((day) => secondsOn(day) === most);
-  const labelled = practised.filter((day) => isWeek || day === singled);
+  const tallest = practised.find((day) => secondsOn(day) === most);
+  const labelled = practised.filter((day) => isWeek || day === tallest);
+  const touched = isWeek ? undefined : days.find((day) => day === touchedDay);
+
+  function colorOf(day: Day) {
+    if (day === touched) return palette.foreground;
+    return secondsOn(day) > 0 ? palette.accent : palette.border;
+  }
 
   function readTouch({ nativeEvent }: GestureResponderEvent) {
     setTouchedDay(days[Math.floor((nativeEvent.locationX / width) * days.length)]);
@@ -96,7 +101,7 @@ export function MinutesChart({ period: { days, title }, seconds, goalMinutes }: 
                 y={yOf(secondsOn(day))}
                 height={HEIGHT - yOf(secondsOn(day))}
                 rx={isWeek ? 4 : 2}
-                fill={secondsOn(day) > 0 ? palette.accent : palette.border}
+                fill={colorOf(day)}
               />
             ))}
           </Svg>

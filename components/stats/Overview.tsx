@@ -8,6 +8,7 @@ import { Choice } from '@/components/ui/Choice';
 import { Figure } from '@/components/ui/Figure';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
+import { averagesText } from '@/lib/practice/averages';
 import { monthOf, periodOf, stepped, type PeriodKind } from '@/lib/practice/periods';
 import { wholeMinutes } from '@/lib/practice/streak';
 import { useFirstWeekday } from '@/stores/deviceStore';
@@ -27,7 +28,7 @@ const KINDS: Option<PeriodKind>[] = [
 export function Overview() {
   const progress = useProgress();
   const seconds = usePracticeDays();
-  const count = useSessions((state) => state.records.length);
+  const sessions = useSessions((state) => state.records);
   const firstWeekday = useFirstWeekday();
   const [kind, setKind] = useState<PeriodKind>('week');
   /** One day says what both the chart and the calendar show. Null is today. */
@@ -38,6 +39,8 @@ export function Overview() {
   const day = pastDay ?? today;
   const period = periodOf(kind, day, firstWeekday);
   const month = monthOf(day);
+  const count = sessions.length;
+  const averages = averagesText(period.days, sessions);
   const totalSec = Object.values(seconds).reduce((sum, each) => sum + each, 0);
 
   function step(stepKind: PeriodKind, by: number) {
@@ -69,6 +72,11 @@ export function Overview() {
           onStep={(by) => step(kind, by)}
         />
         <MinutesChart period={period} seconds={seconds} goalMinutes={goalMinutes} />
+        {averages && (
+          <Text variant="label" className="-mt-2 text-center">
+            {averages}
+          </Text>
+        )}
         {count === 0 && (
           <Text className="text-center">
             No sessions yet. Start one from Home and it shows here.

@@ -3,14 +3,14 @@ import { memo } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
-import { countsText } from '@/lib/breathing/patterns';
+import { rhythmText } from '@/lib/breathing/patterns';
 import { dayText, wallClockOf, whenText } from '@/lib/practice/dates';
 import { useRegion } from '@/stores/deviceStore';
 import { journal } from '@/stores/journalStore';
 import { askUser } from '@/stores/questionStore';
 import { deleteSession, sessions } from '@/stores/sessionStore';
 import type { Session } from '@/types/records';
-import { counted, lengthText } from '@/utils/words';
+import { counted, lengthText, unbroken } from '@/utils/words';
 
 /** A session from format 1 has no zone. If it was on another day here, its time is not known. */
 function titleOf({ day, startedAt, utcOffsetMin }: Session): string {
@@ -18,13 +18,12 @@ function titleOf({ day, startedAt, utcOffsetMin }: Session): string {
   return isSameDay ? whenText(startedAt, utcOffsetMin) : dayText(day);
 }
 
-const detailOf = ({ durationSec, cycles, patternSnapshot, calmRating }: Session) =>
-  [
-    lengthText(durationSec * 1000),
-    counted(cycles, 'cycle'),
-    countsText(patternSnapshot),
-    ...(calmRating === null ? [] : [`Calm ${calmRating} of 5`]),
-  ].join(' · ');
+/** On two lines, as one would wrap in the middle of a phrase. */
+function detailOf({ durationSec, cycles, patternSnapshot, calmRating }: Session): string {
+  const length = `${lengthText(durationSec * 1000)} · ${unbroken(counted(cycles, 'cycle'))}`;
+  const calm = calmRating === null ? '' : ` · ${unbroken(`Calm ${calmRating} of 5`)}`;
+  return `${length}\n${rhythmText(patternSnapshot)}${calm}`;
+}
 
 async function confirmDelete(session: Session) {
   const hasNote = journal.all().some(({ sessionId }) => sessionId === session.id);

@@ -70,7 +70,7 @@ test('a pattern can be duplicated, edited and deleted without changing past sess
   await expect(radio(page, /Classic.*5 min/)).toBeVisible();
 
   await page.goto('/stats');
-  await expect(shown(page, '5 min · 18 cycles · 4-4-4-4')).toBeVisible();
+  await expect(shown(page, '5 min · 18 cycles 4-4-4-4')).toBeVisible();
 });
 
 test('7. Journal', async ({ page }) => {

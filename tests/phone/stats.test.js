@@ -60,6 +60,28 @@ test('a worked case: totals, streaks and the chart’s bars', async () => {
   await fire(chart, 'layout', { nativeEvent: { layout: { width: 310 } } });
   await act(() => chart.props.onResponderRelease({ nativeEvent: { locationX: 145 } }));
   expect(shows('Mon, Mar 15, 2027: 11 min')).toBe(true);
+
+  // A number over a shorter bar would lie across its taller neighbour.
+  await act(() => chart.props.onResponderRelease({ nativeEvent: { locationX: 155 } }));
+  expect([shows('Tue, Mar 16, 2027: 5 min'), textOf('stats-bar')]).toEqual([true, '11']);
+});
+
+test('History says a pace other than a second, and the averages follow the period', async () => {
+  const today = sessionOn(TODAY, 300);
+  const patternSnapshot = { ...today.patternSnapshot, secondsPerCount: 1.25 };
+  await onStats({
+    sessions: [
+      sessionOn('2027-03-10', 60),
+      { ...today, patternSnapshot, cycles: 15, calmRating: 4 },
+    ],
+  });
+  expect(shows('5 min · 15 cycles 4-4-4-4 at 1.25 s a count · Calm 4 of 5')).toBe(true);
+  expect(shows('1 min · 3 cycles 4-4-4-4')).toBe(true);
+  expect(shows('Average cycle 20 s · calm 4 of 5')).toBe(true);
+  await tap(/^Previous week/);
+  expect(shows('Average cycle 16 s')).toBe(true);
+  await tap('Month');
+  expect(shows('Average cycle 18 s · calm 4 of 5')).toBe(true);
 });
 
 test('a 45-second day is not "0 min", and a duration does not read as a time of day', async () => {

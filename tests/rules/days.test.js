@@ -1,7 +1,9 @@
 import * as fc from 'fast-check';
 
 import { monthlyChallenge } from '@/lib/practice/achievements';
+import { averagesText } from '@/lib/practice/averages';
 import { dayOf, daysFrom, shiftDay, startOf } from '@/lib/practice/days';
+import { costOfNewGoal } from '@/lib/practice/goalChange';
 import { calendarRows, periodOf, stepped } from '@/lib/practice/periods';
 import { progressOn } from '@/lib/practice/progress';
 import { NO_STREAK, secondsByDay, streakOn } from '@/lib/practice/streak';
@@ -78,4 +80,42 @@ test('weeks run from the first weekday, and months page back from a 31st', () =>
 test('the monthly challenge counts this month’s practice days', () => {
   const days = { '2027-02-28': 600, '2027-03-01': 30, '2027-03-09': 600 };
   expect(monthlyChallenge('2027-03-15', days)).toEqual({ month: 'March 2027', done: 2, needs: 20 });
+});
+
+describe('a goal of 10 minutes in place of 5', () => {
+  const costWith = (...backwards) => {
+    const days = backwards.map((seconds, back) => [shiftDay('2027-03-15', -back), seconds]);
+    return costOfNewGoal(Object.fromEntries(days), '2027-03-15', 5, 10);
+  };
+
+  test('warns when only the longest streak falls', () =>
+    expect(costWith(600, 0, 300, 300, 300)).toMatch(
+      /streak stays at 1 day, and your longest goes from 3 to 1\./,
+    ));
+
+  test('warns when only the current streak falls', () =>
+    expect(costWith(300, 0, 600, 600)).toMatch(
+      /streak goes from 1 to 0 days, and your longest stays at 2\./,
+    ));
+
+  test('does not warn when neither falls', () => expect(costWith(600, 600, 0, 300)).toBeNull());
+});
+
+test('a period’s averages count each of its sessions once, and calm only where it was rated', () => {
+  const session = (day, seconds, secondsPerCount, calmRating) => {
+    const classic = sessionOn(day, seconds);
+    const patternSnapshot = { ...classic.patternSnapshot, secondsPerCount };
+    return { ...classic, patternSnapshot, calmRating };
+  };
+  const sessions = [
+    session('2027-03-14', 300, 3, null),
+    session('2027-03-15', 60, 1, 3),
+    session('2027-03-15', 600, 1.25, null),
+    session('2027-03-21', 300, 1.25, 4),
+  ];
+  const ofWeek = (day) => averagesText(periodOf('week', day, 1).days, sessions);
+  // (16 + 20 + 20) / 3
+  expect(ofWeek('2027-03-15')).toMatch(/^Average cycle 18\.7\ss · calm\s3\.5\sof\s5$/);
+  expect(ofWeek('2027-03-14')).toMatch(/^Average cycle 48\ss$/);
+  expect(ofWeek('2027-03-22')).toBeNull();
 });
