@@ -29,9 +29,14 @@ export function Notices() {
   const isInFront = useIsInFront();
   const { text } = notice;
 
-  // A notice goes with the screen that showed it. One that no screen has shown waits for the next.
+  // A notice goes with the screen that drew it. A screen that a link passes through draws none.
   useEffect(() => {
-    if (isInFront && notice.text) return () => dismissIfCurrent(notice);
+    if (!isInFront || !notice.text) return;
+    let wasDrawn = false;
+    requestAnimationFrame(() => (wasDrawn = true));
+    return () => {
+      if (wasDrawn) dismissIfCurrent(notice);
+    };
   }, [isInFront, notice]);
 
   if (!isInFront || !(saveFailed || readFailed || damageFound || text)) return null;

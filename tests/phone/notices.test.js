@@ -45,8 +45,9 @@ test('a notice raised during a session waits for Summary, and a newer one replac
   await openLink('boxbreath://session');
   await act(() => app.showNotice('First'), 1000);
   await tap('session-stop');
+  await pass(1000);
   expect(shows('First')).toBe(true);
-  await act(() => app.showNotice('Second'));
+  await act(() => app.showNotice('Second'), 1000);
   expect([shows('First'), shows('Second')]).toEqual([false, true]);
   await tap('summary-save');
   expect(shows('Second')).toBe(false);
