@@ -1,5 +1,13 @@
 export const wait = (ms: number) => new Promise<void>((resolve) => setTimeout(resolve, ms));
 
+/** The items, a few at a time, leaving the thread free in between. */
+export async function* batchesOf<T>(items: readonly T[], size: number) {
+  for (let at = 0; at < items.length; at += size) {
+    if (at > 0) await wait(0);
+    yield items.slice(at, at + size);
+  }
+}
+
 /** Runs jobs one at a time, in the order given. A failure reaches its caller and no other job. */
 export function createQueue() {
   let tail: Promise<unknown> = Promise.resolve();

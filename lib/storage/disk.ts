@@ -103,7 +103,8 @@ export class Disk {
 
   private async tryToStore(key: string) {
     const entry = this.unsaved.get(key);
-    const awaitsCopy = this.unsaved.has(this.copyFirst.get(key) ?? '');
+    const copyKey = this.copyFirst.get(key);
+    const awaitsCopy = copyKey !== undefined && this.unsaved.has(copyKey);
     if (!entry || entry.state === 'overdue' || awaitsCopy) return;
 
     const writing = putKey(key, entry.text);

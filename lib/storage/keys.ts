@@ -15,10 +15,11 @@ export async function listKeys(): Promise<string[]> {
 
 export const readKey = (key: string) => withinMs(READ_PATIENCE_MS, AsyncStorage.getItem(key));
 
-/** Each key's text, or undefined where its read failed: one bad key does not hide the others. */
-export async function readKeys(keys: readonly string[]): Promise<(string | undefined)[]> {
-  const textOf = async (key: string) => (await readKey(key)) ?? '';
-  return Promise.all(keys.map((key) => textOf(key).catch(reportAndUse(undefined))));
+/** Each key's text, or undefined where its read failed. It rejects only if they take too long. */
+export function readKeys(keys: readonly string[]): Promise<(string | undefined)[]> {
+  const textOf = async (key: string) => (await AsyncStorage.getItem(key)) ?? '';
+  const reads = keys.map((key) => textOf(key).catch(reportAndUse(undefined)));
+  return withinMs(READ_PATIENCE_MS, Promise.all(reads));
 }
 
 /** Null removes the key. The caller sets the time limit, as a late answer may matter to it. */
@@ -27,9 +28,9 @@ export const putKey = (key: string, text: string | null) =>
 
 /** iOS removes keys one by one, so a mark tells the next launch to finish what a kill cut short. */
 export async function eraseKeys() {
-  // A full disk may refuse the mark, and must not prevent deleting.
-  await withinMs(WRITE_PATIENCE_MS, putKey(ERASING_KEY, '{}')).catch(reportAndUse(undefined));
-  const keys = (await listKeys()).filter((key) => key !== ERASING_KEY);
+  const present = await listKeys();
+  if (!present.includes(ERASING_KEY)) await withinMs(WRITE_PATIENCE_MS, putKey(ERASING_KEY, '{}'));
+  const keys = present.filter((key) => key !== ERASING_KEY);
   if (keys.length > 0) await withinMs(READ_PATIENCE_MS, AsyncStorage.multiRemove(keys));
   await withinMs(WRITE_PATIENCE_MS, putKey(ERASING_KEY, null));
 }

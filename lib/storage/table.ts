@@ -1,5 +1,6 @@
 import type { Row } from '@/types/records';
-import { wait } from '@/utils/async';
+import { batchesOf } from '@/utils/async';
+import { reportAndUse } from '@/utils/failures';
 
 import type { Disk } from './disk';
 import { decode, encode, PAGE_CHARACTERS, pageKey, pagesAmong, type RecordFormat } from './format';
@@ -56,17 +57,18 @@ export class Table<T extends Row> {
     return Array.from(this.pageOfRow, ([id, page]) => page.rows.get(id)!);
   }
 
-  /** Reads the pages not read yet, a few at a time, leaving the thread free in between. */
+  /** Reads the pages not read yet, a few at a time. */
   async read() {
-    const waiting = [...this.unread];
-    while (waiting.length > 0 && !this.isWhole) {
-      const batch = waiting.splice(0, PAGES_PER_READ);
-      const texts = await readKeys(batch.map((number) => pageKey(this.format.name, number)));
+    for await (const batch of batchesOf([...this.unread], PAGES_PER_READ)) {
+      if (this.isWhole) return;
+      const keys = batch.map((number) => pageKey(this.format.name, number));
+      const texts = await readKeys(keys).catch(reportAndUse('hung'));
+      // Storage answers in order, so each later batch would hang as long.
+      if (texts === 'hung') return;
       batch.forEach((number, index) => {
         const text = texts[index];
         if (text !== undefined && this.unread.has(number)) this.adopt(number, text);
       });
-      if (waiting.length > 0) await wait(0);
     }
   }
 

@@ -220,6 +220,16 @@ test.each(['settings', 'journal'])(
   },
 );
 
+test('a cache from a newer format is not overwritten', async () => {
+  store({ sessions: OLD });
+  const newer = `{"v":${FORMAT_VERSION + 1},"shape":"unknown"}`;
+  phone.disk.set('boxbreath:widget', newer);
+  const app = await boot();
+  await practise(app, 60);
+  await pass(5000);
+  expect([stored('sessions').length, phone.disk.get('boxbreath:widget')]).toEqual([3, newer]);
+});
+
 test('with ten years stored, Home is right before the history loads, and a save writes under 50 KB', async () => {
   store(yearsOfPractice(10, 7, TODAY));
   await boot();

@@ -102,6 +102,37 @@ test('killed after any write, a deletion is completed at the next launch', async
   expect(turn).toBeGreaterThan(7);
 });
 
+test('on a full disk a deletion removes nothing until it is sure to be completed', async () => {
+  expectFailures(/disk is full/);
+  const fillDisk = () => {
+    phone.beforeWrite = (_key, text) => text !== null && Promise.reject(new Error('disk is full'));
+  };
+  store({ sessions: [sessionOn(TODAY, 300)], journal: [entryOn(TODAY, 'Private')] });
+  const app = await boot();
+  const before = new Map(phone.disk);
+  fillDisk();
+  await act(app.deleteAllData, 100);
+  expect([app.useStorage.getState().status, phone.disk]).toEqual(['eraseFailed', before]);
+
+  // One that has begun needs no room to finish.
+  phone.beforeWrite = (key) => (key.includes(':journal:') ? 'die' : undefined);
+  await act(app.deleteAllData, 100);
+  fillDisk();
+  await boot();
+  expect([...phone.disk.keys()]).toEqual([]);
+});
+
+test('a write that lands after "Delete all data" is removed again', async () => {
+  expectFailures(/did not answer/);
+  store();
+  const app = await boot();
+  phone.beforeWrite = (key, text) => text?.includes('Private') && after(20_000);
+  await act(() => app.saveEntry(entryOn(TODAY, 'Private')), 4000);
+  await act(app.deleteAllData, 30_000);
+  expect(phone.writes.some(({ text }) => text?.includes('Private'))).toBe(true);
+  expect([...phone.disk.keys()]).toEqual([]);
+});
+
 test('a session left open by a kill does not come back when the history loads late', async () => {
   await running({ sessions: [sessionOn('2027-03-14', 300)] });
   await pass(60_000);
