@@ -3,11 +3,11 @@ import { createStore, useStore, type StoreApi } from 'zustand';
 
 import { FORMAT_VERSION, validRecords } from '@/lib/storage/format';
 import { Table, type TableFormat } from '@/lib/storage/table';
-import { editStamp } from '@/lib/sync/merge';
+import { edited } from '@/lib/sync/merge';
 import { NEVER_EDITED } from '@/types/fields';
 import { isTombstone, tombstoneSchema, type Row, type Tombstone } from '@/types/records';
 
-import { disk } from './storageStore';
+import { disk, useStorage } from './storageStore';
 
 /** 'partial' has been read, but some of its pages could not be. */
 export type ReadStatus = 'loading' | 'partial' | 'whole';
@@ -19,8 +19,6 @@ interface State<T> {
 }
 
 export type Collection<T extends Row> = ReturnType<typeof createCollection<T>>;
-
-export const stampAfter = (...replaced: (Row | undefined)[]) => editStamp(replaced, Date.now());
 
 const looksDeleted = (row: unknown) => row instanceof Object && 'deleted' in row;
 
@@ -72,19 +70,23 @@ export function createCollection<T extends Row>(recordFormat: TableFormat<T>) {
       table.close();
       table = new Table(disk, format, keys);
       publish(table.isWhole ? 'whole' : 'loading');
+      useStorage.setState({ readFailed: false });
     },
 
     async read() {
       await table.read();
       publish(table.isWhole ? 'whole' : 'partial');
+      if (!table.isWhole) useStorage.setState({ readFailed: true });
     },
 
-    save: (record: T) => put([{ ...record, updatedAt: stampAfter(record, table.get(record.id)) }]),
+    save: (record: T) => put([edited(record, table.get(record.id), Date.now())]),
 
     /** `kept` is what the tombstone must still know. */
     async remove(id: string, kept: Partial<Tombstone> = {}) {
       const record = find(id);
-      return !record || put([{ id, deleted: true, updatedAt: stampAfter(record), ...kept }]);
+      if (!record) return true;
+      const { updatedAt } = edited(record, undefined, Date.now());
+      return put([{ id, deleted: true, updatedAt, ...kept }]);
     },
 
     put,

@@ -1,14 +1,14 @@
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
-import { isCurrentDraft } from '@/lib/journal/drafts';
+import { hasSameContent, unsavedDrafts } from '@/lib/journal/drafts';
 import { utcOffsetMinAt } from '@/lib/practice/days';
 import { TABLES } from '@/lib/storage/tables';
 import { NEVER_EDITED } from '@/types/fields';
 import { LIMITS } from '@/types/limits';
 import type { JournalEntry } from '@/types/records';
 
-import { createCollection, hookFor, stampAfter } from './collection';
+import { createCollection, hookFor } from './collection';
 
 export const journal = createCollection(TABLES.journal);
 export const useJournal = hookFor(journal);
@@ -30,9 +30,7 @@ export function blankEntry(sessionId: string | null): JournalEntry {
   return { id: randomUUID(), updatedAt: NEVER_EDITED, sessionId, ...fields, ...hereAndNow() };
 }
 
-const isCurrent = (draft: JournalEntry) => isCurrentDraft(draft, journal.rowWithId(draft.id));
-
-export const currentDrafts = () => drafts.all().filter(isCurrent);
+export const currentDrafts = () => unsavedDrafts(drafts.all(), journal.all());
 
 /** Also true if some pages could not be read. */
 export function useIsJournalRead(): boolean {
@@ -41,35 +39,35 @@ export function useIsJournalRead(): boolean {
 }
 
 export function useCurrentDrafts(): JournalEntry[] {
-  useJournal((state) => state.records);
-  return useDrafts((state) => state.records).filter(isCurrent);
+  const typed = useDrafts((state) => state.records);
+  const saved = useJournal((state) => state.records);
+  return unsavedDrafts(typed, saved);
 }
 
-/** An entry and its draft are stamped in the order they were written, even if the clock goes back. */
-const nextStamp = (id: string) => stampAfter(journal.rowWithId(id), drafts.rowWithId(id));
-
-export function keepDraft(draft: JournalEntry) {
-  const text = draft.text.slice(0, LIMITS.draftLength.max);
-  return drafts.put([{ ...draft, text, updatedAt: nextStamp(draft.id) }]);
-}
+export const keepDraft = (draft: JournalEntry) =>
+  drafts.save({ ...draft, text: draft.text.slice(0, LIMITS.draftLength.max) });
 
 export const discardDraft = (id: string) => drafts.drop([id]);
 
-/** Clears away the drafts that a saved entry has overtaken, once that entry is stored. */
-export async function dropOldDrafts() {
-  const old = drafts.all().filter((draft) => !isCurrent(draft));
+/** Clears away the drafts that have been saved, once their entries are stored. */
+export async function dropSavedDrafts() {
+  const saved = drafts.all().filter((draft) => hasSameContent(draft, journal.find(draft.id)));
   if (!(await journal.whenStored())) return;
-  await drafts.drop(old.filter((draft) => drafts.find(draft.id) === draft).map(({ id }) => id));
+  await drafts.drop(saved.filter((draft) => drafts.find(draft.id) === draft).map(({ id }) => id));
 }
 
 export async function saveEntry(entry: JournalEntry) {
   const isNew = !journal.find(entry.id);
-  const dated = isNew ? { ...entry, ...hereAndNow() } : entry;
-  void journal.put([{ ...dated, updatedAt: nextStamp(entry.id) }]);
+  // An entry that is not found may lie in a page that could not be read.
+  const dated = isNew && journal.isWhole() ? { ...entry, ...hereAndNow() } : entry;
+  // The draft is brought up to date first, so that a kill leaves no older words beside the entry.
+  if (drafts.find(entry.id)) void keepDraft(dated);
+  void journal.save(dated);
   useLastSaved.setState({ entry: dated, isNew });
-  await dropOldDrafts();
+  await dropSavedDrafts();
 }
 
+/** The draft goes first: left behind by a kill, it would bring the deleted words back. */
 export async function deleteEntry(id: string) {
-  await Promise.all([journal.remove(id), discardDraft(id)]);
+  await Promise.all([discardDraft(id), journal.remove(id)]);
 }

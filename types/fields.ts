@@ -36,4 +36,4 @@ export const day = v.pipe(
 );
 
 /** What every record has. */
-export const ROW_FIELDS = { id: requiredText, updatedAt: instant };
+export const ROW_FIELDS = { id: requiredText, updatedAt: instant, writtenAt: v.optional(instant) };

@@ -10,6 +10,8 @@ export type Day = string;
 export interface Row {
   id: string;
   updatedAt: string;
+  /** When its content was written, if a restore or a merge has moved `updatedAt` on since. */
+  writtenAt?: string;
 }
 
 /** What stays of a deleted record, so that sync and the health store hear of the deletion. */
@@ -56,7 +58,7 @@ export const patternSchema = v.pipe(
 );
 export type Pattern = v.InferOutput<typeof patternSchema>;
 
-/** Minutes ahead of UTC where the record was made. Format 1 did not keep it. */
+/** Minutes ahead of UTC where the record was made. Null in a record of an earlier format. */
 const utcOffsetMin = v.optional(v.nullable(numberIn(LIMITS.utcOffsetMin)), null);
 
 export const sessionSchema = v.object({
@@ -145,6 +147,7 @@ export const badgeSchema = v.object({
   ...ROW_FIELDS,
   code: v.picklist(BADGE_CODES),
   earnedAt: instant,
+  utcOffsetMin,
   reportedToNetwork: v.boolean(),
 });
 export type Badge = v.InferOutput<typeof badgeSchema>;

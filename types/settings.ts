@@ -43,11 +43,15 @@ const DEVICE_STATE = {
   wasBackupOffered: offUnlessChanged,
 };
 
-/** Its `updatedAt` tells when a preference last changed. */
-export const settingsSchema = v.object({ ...ROW_FIELDS, ...PREFERENCES, ...DEVICE_STATE });
-export type Settings = v.InferOutput<typeof settingsSchema>;
+export const preferencesSchema = v.object({
+  id: requiredText,
+  /** When a preference last changed. */
+  updatedAt: instant,
+  ...PREFERENCES,
+});
 
-export const preferencesSchema = v.object({ ...ROW_FIELDS, ...PREFERENCES });
+export const settingsSchema = v.object({ ...preferencesSchema.entries, ...DEVICE_STATE });
+export type Settings = v.InferOutput<typeof settingsSchema>;
 
 /** Apart from the settings, because it syncs and they do not. */
 export const goalSchema = v.object({

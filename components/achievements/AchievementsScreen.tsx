@@ -35,13 +35,14 @@ export function AchievementsScreen() {
     <Screen title="Achievements">
       <RowGroup title="Badges">
         {BADGE_CODES.map((code) => {
-          const earnedAt = earned.find((badge) => badge.code === code)?.earnedAt;
+          const badge = earned.find((each) => each.code === code);
+          const day = badge && wallClockOf(badge.earnedAt, badge.utcOffsetMin).day;
           return (
             <Row
               key={code}
-              icon={earnedAt ? 'award' : 'circle'}
+              icon={day ? 'award' : 'circle'}
               title={BADGES[code].title}
-              detail={earnedAt ? `Earned ${dayText(wallClockOf(earnedAt).day)}` : 'Not earned yet'}
+              detail={day ? `Earned ${dayText(day)}` : 'Not earned yet'}
             />
           );
         })}

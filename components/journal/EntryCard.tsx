@@ -6,7 +6,7 @@ import { twMerge } from 'tailwind-merge';
 import { Text } from '@/components/ui/Text';
 import { afterSessionText, moodAndStressText } from '@/lib/journal/exportText';
 import { whenText } from '@/lib/practice/dates';
-import { sessions, useSessions } from '@/stores/sessionStore';
+import { useSessions } from '@/stores/sessionStore';
 import type { JournalEntry } from '@/types/records';
 
 /** More than three lines can show. Laying out the whole of a long entry would slow the list. */
@@ -15,7 +15,7 @@ const PREVIEW_LENGTH = 300;
 export const EntryCard = memo(function EntryCard(props: { entry: JournalEntry; isDraft: boolean }) {
   const { entry, isDraft } = props;
   const when = isDraft ? 'Draft, not saved yet' : whenText(entry.createdAt, entry.utcOffsetMin);
-  const session = useSessions(() => sessions.find(entry.sessionId ?? ''));
+  const session = useSessions(({ records }) => records.find(({ id }) => id === entry.sessionId));
   return (
     <Pressable
       role="button"

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { SaveFooter } from '@/components/form/SaveFooter';
 import { useComeBackHere } from '@/components/form/unsavedForms';
@@ -41,7 +41,10 @@ export function EntryEditor(props: Props) {
   const form = useForm({ initial: entryFormOf(entry), read: readEntryForm, keepsDraft: true });
   const { values, errors, setter } = form;
   const typed = useMemo(() => ({ ...entry, ...values }), [entry, values]);
-  const endDrafting = useDraft(typed);
+  // Untouched, it must not overwrite words that were restored or synced since it opened.
+  const [firstValues] = useState(values);
+  const wasTypedIn = values !== firstValues;
+  const endDrafting = useDraft(wasTypedIn && !form.isDone ? typed : null);
   const isUnsaved = !form.isDone && isWorthKeeping(typed);
   useComeBackHere(isUnsaved);
   const session = sessions.find(entry.sessionId ?? '');
@@ -53,7 +56,7 @@ export function EntryEditor(props: Props) {
 
   const save = () =>
     form.submit((fields) => {
-      void saveEntry({ ...entry, ...fields });
+      if (wasTypedIn || isDraft) void saveEntry({ ...entry, ...fields });
       close();
     });
 

@@ -26,17 +26,16 @@ async function tellKept({ text }: JournalEntry) {
 }
 
 /**
- * Stores what is typed as a draft, so that no way of leaving loses it. Returns a function that
- * ends the drafting, for when the entry is saved or discarded.
+ * Stores what is typed as a draft, so that no way of leaving loses it. Null stores nothing.
+ * Returns a function that ends the drafting at once, for when the entry is saved or discarded.
  */
-export function useDraft(typed: JournalEntry) {
-  /** Null once the drafting has ended. */
-  const latest = useRef<JournalEntry | null>(typed);
+export function useDraft(typed: JournalEntry | null) {
+  const latest = useRef(typed);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   useEffect(() => {
-    if (!latest.current || latest.current === typed) return;
     latest.current = typed;
+    if (!typed) return;
     timer.current ??= setTimeout(() => {
       timer.current = undefined;
       if (latest.current) keep(latest.current);

@@ -5,20 +5,22 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { dayText, wallClockOf } from '@/lib/practice/dates';
 import { deleteAllData } from '@/stores/allData';
 import { backUp, exportJournal, exportSetAside } from '@/stores/backup/exports';
-import { useFileTask, type FileTask } from '@/stores/backup/fileTask';
+import { attempt, useFileTask, type FileTask } from '@/stores/backup/fileTask';
 import { restoreBackup } from '@/stores/backup/restore';
 import { askUser } from '@/stores/questionStore';
 import { useSetting } from '@/stores/settingsStore';
 import { useStorage } from '@/stores/storageStore';
 
-async function confirmDeleteAll() {
-  const isConfirmed = await askUser({
-    title: 'Delete all data?',
-    text: 'Your sessions, journal, patterns, reminders, badges, settings and Pro unlock are removed from this device for good. Samples already in the health store stay there.',
-    confirmLabel: 'Delete everything',
+// A restore that is under way would put records back, so this waits its turn too.
+const confirmDeleteAll = () =>
+  attempt('Your data could not be deleted.', async () => {
+    const isConfirmed = await askUser({
+      title: 'Delete all data?',
+      text: 'Your sessions, journal, patterns, reminders, badges, settings and Pro unlock are removed from this device for good. Samples already in the health store stay there.',
+      confirmLabel: 'Delete everything',
+    });
+    if (isConfirmed) await deleteAllData();
   });
-  if (isConfirmed) await deleteAllData();
-}
 
 export function YourData() {
   const lastBackupAt = useSetting('lastBackupAt');

@@ -40,6 +40,26 @@ const Backup = v.object({
 });
 export type BackupFile = v.InferOutput<typeof Backup>;
 
+const [QUOTE, BACKSLASH, COMMA, BRACKET, BRACE] = Array.from('"\\,[{', (mark) =>
+  mark.charCodeAt(0),
+);
+/** A true backup has over 12, even with no white space. */
+const FEWEST_BYTES_PER_VALUE = 8;
+const VALUES_ALWAYS_ALLOWED = 10_000;
+
+/** Parsing takes some 70 bytes for each value or level, so they are counted first, outside text. */
+function hasTooManyValues(bytes: Uint8Array): boolean {
+  let allowed = VALUES_ALWAYS_ALLOWED + bytes.length / FEWEST_BYTES_PER_VALUE;
+  let isInText = false;
+  for (let at = 0; at < bytes.length && allowed >= 0; at += 1) {
+    const byte = bytes[at];
+    if (byte === BACKSLASH) at += 1;
+    else if (byte === QUOTE) isInText = !isInText;
+    else if (!isInText && (byte === COMMA || byte === BRACKET || byte === BRACE)) allowed -= 1;
+  }
+  return allowed < 0;
+}
+
 /** Null if it is not UTF-8. As a stream, so that a file cut inside a character counts as cut off. */
 function textOf(bytes: Uint8Array): string | null {
   try {
@@ -57,6 +77,7 @@ function problemWithText(text: string): keyof typeof BACKUP_PROBLEMS {
 
 /** The file's tables, with their records not yet checked. */
 export function readBackup(bytes: Uint8Array): Reading<BackupFile> {
+  if (hasTooManyValues(bytes)) return { error: BACKUP_PROBLEMS.foreign };
   const text = textOf(bytes);
   if (text === null) return { error: BACKUP_PROBLEMS.encoding };
   const parsed = parseJson(text);

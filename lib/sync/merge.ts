@@ -1,4 +1,4 @@
-import { isTombstone, type Row } from '@/types/records';
+import { isTombstone, type Badge, type Row } from '@/types/records';
 import { DAY_MS } from '@/utils/units';
 
 const TOMBSTONE_LIFE_MS = 30 * DAY_MS;
@@ -44,9 +44,37 @@ export function supersedes(a: Row, b: Row): boolean {
 }
 
 /** Always later than the versions it replaces, even if the clock has been set back. */
-export function editStamp(replaced: (Row | undefined)[], nowMs: number): string {
+function editStamp(replaced: (Row | undefined)[], nowMs: number): string {
   const justAfter = replaced.map((row) => (row ? Date.parse(row.updatedAt) + 1 : 0));
   return new Date(Math.max(nowMs, ...justAfter)).toISOString();
+}
+
+/** The row as the user has just edited it. */
+export function edited<T extends Row>(record: T, replaced: Row | undefined, nowMs: number): T {
+  const row = { ...record, updatedAt: editStamp([record, replaced], nowMs) };
+  delete row.writtenAt;
+  return row;
+}
+
+const writtenAt = (row: Row) => row.writtenAt ?? row.updatedAt;
+const isBadge = (row: Row): row is Badge => 'earnedAt' in row;
+
+/** Of two versions of a record, whether to keep `a`: the one written last, or a badge's earliest. */
+export const isPreferred = (a: Row, b: Row) =>
+  isBadge(a) && isBadge(b) ? a.earnedAt < b.earnedAt : writtenAt(a) > writtenAt(b);
+
+/** `row`, stamped so that it supersedes `rival`. It still tells when it was written. */
+export function overtaking(row: Row, rival: Row, nowMs: number): Row {
+  if (row.updatedAt > rival.updatedAt) return row;
+  return { ...row, updatedAt: editStamp([rival], nowMs), writtenAt: writtenAt(row) };
+}
+
+/** What every device should hold of two versions. Older words that were revived do not win. */
+export function merged(a: Row, b: Row): Row {
+  const [later, earlier] = supersedes(b, a) ? [b, a] : [a, b];
+  if (isTombstone(a) || isTombstone(b) || !isPreferred(earlier, later)) return later;
+  // No clock is read, so that each device arrives at the same row.
+  return overtaking(earlier, later, 0);
 }
 
 export const isExpired = (row: Row, nowMs: number) =>

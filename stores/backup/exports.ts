@@ -9,47 +9,48 @@ import { listKeys, readKeys } from '@/lib/storage/keys';
 import { currentDrafts, journal } from '../journalStore';
 import { sessions } from '../sessionStore';
 import { changeSettings } from '../settingsStore';
-import { isEverythingRead, runFileTask, showProgress, stepperFor } from './fileTask';
-import { BACKUP_PARTS } from './parts';
+import { BACKUP_TABLES } from './contents';
+import { attempt, readEverything, Refusal, whileBusy, withProgress } from './fileTask';
 
 const FAILED = 'The file could not be made. Free some storage space and try again.';
 const INCOMPLETE =
   'No file was made: some of your data could not be read, so it would be incomplete.';
 
-export const backUp = () =>
-  runFileTask('backup', FAILED, async () => {
-    if (!(await isEverythingRead())) return INCOMPLETE;
-    const createdAt = new Date().toISOString();
-    const contents = BACKUP_PARTS.map((part) => ({ name: part.name, records: part.records() }));
-    const inSteps = stepperFor('Backing up', contents.flatMap(({ records }) => records).length);
+async function makeBackup() {
+  await readEverything(INCOMPLETE);
+  const createdAt = new Date().toISOString();
+  const contents = BACKUP_TABLES.map((table) => ({ name: table.name, records: table.records() }));
+  const mapBatches = withProgress('Backing up', contents.flatMap(({ records }) => records).length);
 
-    const tables = [];
-    for (const { name, records } of contents) {
-      tables.push({ name, lines: (await inSteps(records, recordLines)).join(',\n') });
-    }
-    showProgress('Choose where to keep it');
-    const name = `box-breath-backup-${dayOf(Date.now())}.json`;
-    await shareFile({ name, type: 'json', text: backupText(createdAt, tables) });
+  const tables = [];
+  for (const { name, records } of contents) {
+    tables.push({ name, lines: (await mapBatches(records, recordLines)).join(',\n') });
+  }
+  return { createdAt, text: backupText(createdAt, tables) };
+}
+
+export const backUp = () =>
+  attempt(FAILED, async () => {
+    const { createdAt, text } = await whileBusy('backup', makeBackup);
+    await shareFile({ name: `box-breath-backup-${dayOf(Date.now())}.json`, type: 'json', text });
     void changeSettings({ lastBackupAt: createdAt });
-    return null;
   });
 
 export const exportJournal = () =>
-  runFileTask('export', FAILED, async () => {
-    if (!(await isEverythingRead())) return INCOMPLETE;
+  attempt(FAILED, async () => {
+    await whileBusy('export', () => readEverything(INCOMPLETE));
     const drafts = currentDrafts();
-    if (journal.all().length + drafts.length === 0) return 'The journal has no entries yet.';
+    const isEmpty = journal.all().length + drafts.length === 0;
+    if (isEmpty) throw new Refusal('The journal has no entries yet.');
     const text = journalText(journal.all(), drafts, sessions.find);
     await shareFile({ name: `journal-${dayOf(Date.now())}.txt`, type: 'text', text });
-    return null;
   });
 
 /** Damaged values as they were found, so that their words can be recovered by hand. */
 export const exportSetAside = () =>
-  runFileTask('export', FAILED, async () => {
+  attempt(FAILED, async () => {
     const keys = (await listKeys()).filter((key) => key.startsWith(ASIDE_PREFIX));
     const texts = await readKeys(keys);
     const blocks = keys.map((key, index) => `${key}\n${texts[index] ?? '(could not be read)'}\n`);
     await shareFile({ name: 'set-aside-data.txt', type: 'text', text: blocks.join('\n') });
-    return null;
   });

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { wait } from '@/utils/async';
+import { batchesOf } from '@/utils/async';
 import { reportFailure } from '@/utils/failures';
 
 import { readRemaining } from '../allData';
@@ -21,44 +21,49 @@ export const useFileTask = create(() => ({
 
 export const showProgress = (progress: string | null) => useFileTask.setState({ progress });
 
-/** `work` returns what to tell the user, if anything. `failure` is told if it throws. */
-export async function runFileTask(
-  task: FileTask,
-  failure: string,
-  work: () => Promise<string | null>,
-) {
-  if (useFileTask.getState().task) return;
-  useFileTask.setState({ task });
+/** Ends an action with a message for the user. */
+export class Refusal extends Error {}
+
+/** Runs an action, or says why not. `failure` is told if it throws anything but a Refusal. */
+export async function attempt(failure: string, action: () => Promise<unknown>) {
   try {
-    showNotice(await work());
+    const { task } = useFileTask.getState();
+    if (task) throw new Refusal(`Wait until the ${task} is finished.`);
+    await action();
   } catch (error) {
+    if (error instanceof Refusal) return showNotice(error.message);
     reportFailure(error);
     showNotice(failure);
   }
-  useFileTask.setState({ task: null, progress: null });
 }
 
-export async function isEverythingRead(): Promise<boolean> {
+/** No other action starts meanwhile, so `work` must not wait for a share sheet, picker or write. */
+export async function whileBusy<Result>(task: FileTask, work: () => Promise<Result>) {
+  useFileTask.setState({ task });
+  try {
+    return await work();
+  } finally {
+    useFileTask.setState({ task: null, progress: null });
+    showNotice(null);
+  }
+}
+
+export async function readEverything(refusal: string) {
   showProgress('Reading your data…');
   await readRemaining();
-  return !useStorage.getState().readFailed;
+  if (useStorage.getState().readFailed) throw new Refusal(refusal);
 }
 
-/**
- * Returns a function that works through records in steps, leaving the thread free in between, and
- * shows how many of `total` are done.
- */
-export function stepperFor(verb: string, total: number) {
+/** Returns a function that maps records batch by batch, and shows how many of `total` are done. */
+export function withProgress(verb: string, total: number) {
   const perStep = Math.max(FEWEST_PER_STEP, Math.ceil(total / MOST_STEPS));
   let done = 0;
-  return async function inSteps<T, Result>(records: T[], step: (some: T[]) => Result) {
-    const results: Awaited<Result>[] = [];
-    for (let at = 0; at < records.length; at += perStep) {
-      showProgress(`${verb}… ${Math.floor((100 * done) / total)}%`);
-      await wait(0);
-      const some = records.slice(at, at + perStep);
-      results.push(await step(some));
+  return async function mapBatches<T, Result>(records: T[], step: (some: T[]) => Result) {
+    const results: Result[] = [];
+    for await (const some of batchesOf(records, perStep)) {
+      results.push(step(some));
       done += some.length;
+      showProgress(`${verb}… ${Math.floor((100 * done) / total)}%`);
     }
     return results;
   };

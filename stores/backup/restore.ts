@@ -1,97 +1,67 @@
 import { pickFile } from '@/lib/services/files';
-import {
-  BACKUP_PROBLEMS,
-  LARGEST_BACKUP_MB,
-  readBackup,
-  type BackupFile,
-} from '@/lib/storage/backupFile';
-import type { Row } from '@/types/records';
+import type { PickedFile } from '@/lib/services/files/types';
+import { BACKUP_PROBLEMS, LARGEST_BACKUP_MB, readBackup } from '@/lib/storage/backupFile';
 import { wait } from '@/utils/async';
-import { counted, listText } from '@/utils/words';
 
+import { showNotice } from '../noticeStore';
 import { askUser } from '../questionStore';
 import { requestAccessForWanted } from '../reminderStore';
-import { isEverythingRead, runFileTask, showProgress, stepperFor } from './fileTask';
-import type { BackupPart } from './part';
-import { BACKUP_PARTS } from './parts';
+import { BACKUP_TABLES } from './contents';
+import {
+  attempt,
+  readEverything,
+  Refusal,
+  showProgress,
+  whileBusy,
+  withProgress,
+} from './fileTask';
+import { nothingNewText, planFor, questionText, resultText, type Plan } from './plan';
 
 const FAILED = 'The file could not be read. Save it on this device, then try again.';
 const UNREAD = 'Nothing was restored: some of the data here could not be read to compare with.';
 
-interface Plan {
-  /** For each part, the records that are missing here or newer. */
-  changes: { part: BackupPart; records: Row[] }[];
-  damaged: number;
-}
+async function examine(file: PickedFile): Promise<Plan> {
+  showProgress('Reading the file…');
+  const bytes = await file.bytesUpTo(LARGEST_BACKUP_MB * 1_000_000);
+  if (!bytes) throw new Refusal(BACKUP_PROBLEMS.tooLarge);
+  // The progress is drawn before parsing takes the thread.
+  await wait(0);
+  const backup = readBackup(bytes);
+  if (!backup.value) throw new Refusal(backup.error);
+  await readEverything(UNREAD);
 
-async function planFor({ tables, format }: BackupFile): Promise<Plan> {
-  const inSteps = stepperFor('Checking the file', Object.values(tables).flat().length);
-  const plan: Plan = { changes: [], damaged: 0 };
-  for (const part of BACKUP_PARTS) {
-    const candidates = tables[part.name] ?? [];
-    const valid = (await inSteps(candidates, (some) => part.valid(some, format))).flat();
-    plan.damaged += candidates.length - valid.length;
-    const records = valid.filter((record) => part.effectOf(record) !== 'none');
-    if (records.length > 0) plan.changes.push({ part, records });
-  }
+  const plan = await planFor(backup.value);
+  if (Object.values(plan.taken).flat().length === 0) throw new Refusal(nothingNewText(plan));
   return plan;
 }
 
-/** "3 sessions and 1 pattern", or nothing. */
-function recordsText({ changes }: Plan, effect: 'added' | 'updated'): string {
-  const phrases = changes.flatMap(({ part, records }) => {
-    const count = records.filter((record) => part.effectOf(record) === effect).length;
-    return count > 0 ? [part.describe(count)] : [];
-  });
-  return listText(phrases);
-}
-
-const damageText = ({ damaged }: Plan) =>
-  damaged > 0 ? ` ${counted(damaged, 'damaged record')} in the file cannot be restored.` : '';
-
-function askToRestore(plan: Plan) {
-  const added = recordsText(plan, 'added');
-  const updated = recordsText(plan, 'updated');
-  const sentences = [
-    added && `It adds ${added}.`,
-    updated && `It brings a newer version of ${updated}.`,
-    'Nothing here is removed.',
-  ];
-  return askUser({
-    title: 'Restore this backup?',
-    text: sentences.filter(Boolean).join(' ') + damageText(plan),
-    confirmLabel: 'Restore',
-    confirmTestID: 'backup-confirm',
-    isHarmless: true,
-  });
-}
-
-/** Resolves to false if the data was erased meanwhile. */
-async function carryOut({ changes }: Plan): Promise<boolean> {
-  const inSteps = stepperFor('Restoring', changes.flatMap(({ records }) => records).length);
-  let isStored = true;
-  for (const { part, records } of changes) {
-    await inSteps(records, async (some) => (isStored &&= await part.restore(some)));
+/** Resolves to its writes without waiting for them, since a full disk may hold them up for long. */
+async function carryOut({ taken }: Plan): Promise<Promise<boolean>[]> {
+  const mapBatches = withProgress('Restoring', Object.values(taken).flat().length);
+  const writes = [];
+  for (const { name, restore } of BACKUP_TABLES) {
+    writes.push(...(await mapBatches(taken[name]!, restore)));
   }
-  return isStored;
+  return writes;
 }
 
 export const restoreBackup = () =>
-  runFileTask('restore', FAILED, async () => {
-    const picked = await pickFile(LARGEST_BACKUP_MB * 1_000_000);
-    if (picked === 'cancelled') return null;
-    if (picked === 'tooLarge') return BACKUP_PROBLEMS.tooLarge;
-    showProgress('Reading the file…');
-    await wait(0);
-    const backup = readBackup(picked);
-    if (!backup.value) return backup.error;
-    if (!(await isEverythingRead())) return UNREAD;
+  attempt(FAILED, async () => {
+    const file = await pickFile();
+    if (!file) return;
+    const plan = await whileBusy('restore', () => examine(file));
+    const isConfirmed = await askUser({
+      title: 'Restore this backup?',
+      text: questionText(plan),
+      confirmLabel: 'Restore',
+      confirmTestID: 'backup-confirm',
+      isHarmless: plan.phrases.replaces.length === 0,
+    });
+    if (!isConfirmed) return;
 
-    const plan = await planFor(backup.value);
-    if (plan.changes.length === 0)
-      return `Nothing in this backup is missing here.${damageText(plan)}`;
-    showProgress(null);
-    if (!(await askToRestore(plan)) || !(await carryOut(plan))) return null;
+    const writes = await whileBusy('restore', () => carryOut(plan));
+    const isStored = (await Promise.all(writes)).every(Boolean);
+    if (!isStored) return;
+    showNotice(resultText(plan));
     void requestAccessForWanted();
-    return 'The backup is restored.';
   });

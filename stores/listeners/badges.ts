@@ -1,4 +1,5 @@
 import { badgesFor } from '@/lib/practice/achievements';
+import { utcOffsetMinAt } from '@/lib/practice/days';
 import { NEVER_EDITED } from '@/types/fields';
 import { tryEach } from '@/utils/failures';
 
@@ -25,9 +26,17 @@ export function connectBadges() {
         id: code,
         code,
         earnedAt,
+        utcOffsetMin: utcOffsetMinAt(Date.now()),
         reportedToNetwork: false,
         updatedAt: NEVER_EDITED,
       });
+    }
+  });
+
+  // A badge of an earlier format takes the zone that it is first seen in, which fixes its day.
+  follow([badges], async () => {
+    for (const badge of badges.all().filter(({ utcOffsetMin }) => utcOffsetMin === null)) {
+      void badges.save({ ...badge, utcOffsetMin: utcOffsetMinAt(Date.parse(badge.earnedAt)) });
     }
   });
 

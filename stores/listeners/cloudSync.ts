@@ -1,8 +1,8 @@
 import { syncBackend } from '@/lib/services/sync';
 import type { Change } from '@/lib/services/sync/types';
-import { sharedPart, supersedes, withDeviceFields } from '@/lib/sync/merge';
+import { merged, sharedPart, withDeviceFields } from '@/lib/sync/merge';
 import type { Row } from '@/types/records';
-import { wait } from '@/utils/async';
+import { batchesOf } from '@/utils/async';
 
 import { SYNCED_COLLECTIONS } from '../collectionGroups';
 import { useDevice } from '../deviceStore';
@@ -12,18 +12,8 @@ import { follow } from './follow';
 /** Small enough that a first sync of many years never holds up a cue or a tap. */
 const ROWS_PER_STEP = 200;
 
+/** It is asked again after each wait: sync may have been turned off, or all data deleted. */
 const isOn = () => settings.get().cloudSyncOn && useDevice.getState().online;
-
-/** Resolves to whether every step was taken. */
-async function inSteps<T>(items: readonly T[], step: (some: T[]) => Promise<void> | void) {
-  for (let at = 0; at < items.length; at += ROWS_PER_STEP) {
-    if (at > 0) await wait(0);
-    // Sync may have been turned off, or all data deleted, while this run was waiting.
-    if (!isOn()) return false;
-    await step(items.slice(at, at + ROWS_PER_STEP));
-  }
-  return true;
-}
 
 /** Any row that the backend is not known to hold gets pushed, so the stores are the offline queue. */
 export function connectCloudSync() {
@@ -31,17 +21,18 @@ export function connectCloudSync() {
   let onBackend = new WeakSet<Row>();
 
   function merge(changes: Change[]) {
-    for (const collection of SYNCED_COLLECTIONS) {
+    for (const { name, rowWithId, putIfValid } of SYNCED_COLLECTIONS) {
       const winners: Row[] = [];
-      for (const { table, row } of changes) {
-        if (table !== collection.name) continue;
-        const local = collection.rowWithId(row.id);
-        if (!local || supersedes(row, local)) winners.push(withDeviceFields(row, local));
+      const takenAsSent: Row[] = [];
+      for (const { row } of changes.filter(({ table }) => table === name)) {
+        const local = rowWithId(row.id);
+        const winner = local ? merged(local, row) : row;
+        if (winner !== local) winners.push(withDeviceFields(winner, local));
+        if (winner === row) takenAsSent.push(row);
       }
-      if (winners.length === 0) continue;
-      void collection.putIfValid(winners);
-      for (const { id, updatedAt } of winners) {
-        const stored = collection.rowWithId(id);
+      if (winners.length > 0) void putIfValid(winners);
+      for (const { id, updatedAt } of takenAsSent) {
+        const stored = rowWithId(id);
         if (stored?.updatedAt === updatedAt) onBackend.add(stored);
       }
     }
@@ -52,15 +43,19 @@ export function connectCloudSync() {
     const pulled = await syncBackend.pull(cursor);
     // What a backend lacks is pushed again. Only a tombstone ever deletes.
     if (pulled.isEverything) onBackend = new WeakSet();
-    if (!(await inSteps(pulled.changes, merge))) return;
+    for await (const changes of batchesOf(pulled.changes, ROWS_PER_STEP)) {
+      if (!isOn()) return;
+      merge(changes);
+    }
     cursor = pulled.cursor;
 
     for (const { name, all, tombstones } of SYNCED_COLLECTIONS) {
       const unsent = [...all(), ...tombstones()].filter((row) => !onBackend.has(row));
-      await inSteps(unsent, async (rows) => {
+      for await (const rows of batchesOf(unsent, ROWS_PER_STEP)) {
+        if (!isOn()) return;
         await syncBackend.push(rows.map((row) => ({ table: name, row: sharedPart(row) })));
         rows.forEach((row) => onBackend.add(row));
-      });
+      }
     }
   });
 }

@@ -12,6 +12,7 @@ import {
   shows,
   store,
   stored,
+  tap,
   TODAY,
 } from '../support/app';
 
@@ -43,6 +44,28 @@ test('a badge keeps its date, and stays hidden while game features are off', asy
   jest.setSystemTime(Date.now() + 48 * HOUR);
   await launch('boxbreath://settings');
   expect([stored('badges'), shows('Achievements')]).toEqual([earned, false]);
+});
+
+test.each([
+  ['earned now', []],
+  ['from a format without its zone', [{ id: 'first-session', code: 'first-session' }]],
+])('travel does not move the day of a badge %s', async (_which, badges) => {
+  const earnedAt = '2027-03-15T08:00:00.000Z';
+  store({
+    ...sessionsOf(1, 30),
+    settings: { gameOn: true },
+    badges: badges.map((each) => ({
+      ...each,
+      earnedAt,
+      updatedAt: earnedAt,
+      reportedToNetwork: false,
+    })),
+  });
+  await boot();
+  setTimeZone('Pacific/Honolulu');
+  await launch('boxbreath://settings');
+  await tap('Achievements');
+  expect(shows(/^Earned .*15/)).toBe(true);
 });
 
 test('a badge that cannot be read is not earned again with a later date', async () => {

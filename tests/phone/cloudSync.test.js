@@ -6,6 +6,7 @@ import { sharedPart, supersedes } from '@/lib/sync/merge';
 import { entryOn, sessionOn } from '@/scripts/history';
 
 import { act, boot, HOUR, pass, setOnline, START, store, stored, TODAY } from '../support/app';
+import { backupOf, bootAnotherPhone, restore } from '../support/backups';
 import { newPhone } from '../support/phone/newPhone';
 
 jest.mock('@/lib/services/sync', () => ({
@@ -22,7 +23,10 @@ async function twoDevices() {
     jest.resetModules();
     const app = {
       ...require('@/stores/allData'),
+      ...require('@/stores/backup/exports'),
+      ...require('@/stores/backup/restore'),
       ...require('@/stores/deviceStore'),
+      ...require('@/stores/questionStore'),
       ...require('@/stores/journalStore'),
       ...require('@/stores/sessionStore'),
       ...require('@/stores/settingsStore'),
@@ -81,6 +85,96 @@ test('two devices converge on the latest edit, after any order of edits, deletes
       for (const [id, row] of latest) expect(devices[0].journal.find(id)?.text).toBe(row.text);
     }),
   );
+});
+
+test('on two phones, in any order of restoring and syncing, the version written last wins', async () => {
+  const devices = await twoDevices();
+  const steps = fc.array(
+    fc.record({
+      device: fc.nat(1),
+      action: fc.constantFrom('write', 'backUp', 'delete', 'restore', 'restore', 'sync'),
+      file: fc.nat(9),
+    }),
+    { minLength: 6, maxLength: 20, size: 'max' },
+  );
+  // Each version's text is its number, counted in the order of writing. 0 is none.
+  const versionOn = (app) => Number(app.journal.find('x')?.text ?? 0);
+  async function sync(app) {
+    await app.connect(true);
+    await app.connect(false);
+  }
+
+  await fc.assert(
+    fc.asyncProperty(steps, fc.nat(1), async (script, last) => {
+      for (const app of devices) {
+        await app.connect(false);
+        await app.deleteAllData();
+        await act(() => app.changeSettings({ cloudSyncOn: true }));
+      }
+      const backups = [];
+      let written = 0;
+
+      async function restoreOn(app, backup) {
+        const expected = Math.max(versionOn(app), backup.version);
+        await restore(app, backup.file);
+        expect(versionOn(app)).toBe(expected);
+      }
+      async function syncBoth() {
+        for (const app of [...devices, ...devices]) await sync(app);
+        expect(contentOf(devices[0])).toEqual(contentOf(devices[1]));
+      }
+
+      for (const { device, action, file } of script) {
+        const app = devices[device];
+        const before = versionOn(app);
+        await pass(1000);
+        if (action === 'write') {
+          const entry = app.journal.find('x') ?? entryOn(TODAY, '', { id: 'x' });
+          await act(() => app.saveEntry({ ...entry, text: String(++written) }));
+        }
+        if (action === 'backUp') backups.push({ version: before, file: await backupOf(app) });
+        if (action === 'delete') await act(() => app.deleteEntry('x'));
+        if (action === 'restore' && backups.length > 0) {
+          await restoreOn(app, backups[file % backups.length]);
+        }
+        if (action === 'sync') await sync(app);
+        // An entry may be deleted, but never goes back to older words.
+        if (versionOn(app) > 0) expect(versionOn(app)).toBeGreaterThanOrEqual(before);
+      }
+
+      await syncBoth();
+      const latest = Math.max(versionOn(devices[0]), ...backups.map(({ version }) => version));
+      for (const backup of backups.reverse()) await restoreOn(devices[last], backup);
+      await syncBoth();
+      expect(devices.map(versionOn)).toEqual([latest, latest]);
+    }),
+  );
+});
+
+test('a revived entry does not overwrite later words on another phone, which then reach the first', async () => {
+  const [first, second] = await twoDevices();
+  const entry = entryOn(TODAY, 'short');
+  await act(() => first.saveEntry(entry));
+  const file = await backupOf(first);
+  await act(() => second.saveEntry({ ...entry, text: 'long, finished' }), 1000);
+  await act(() => first.deleteEntry(entry.id), 1000);
+  await restore(first, file);
+  for (const app of [first, second, first])
+    await act(() => app.changeSettings({ cloudSyncOn: true }));
+  for (const app of [first, second]) {
+    expect(app.journal.all()).toMatchObject([{ text: 'long, finished' }]);
+  }
+});
+
+test('a badge that is earned again elsewhere keeps its earliest date on both phones', async () => {
+  const tables = { settings: { cloudSyncOn: true }, sessions: [sessionOn(TODAY, 300)] };
+  store(tables);
+  await boot();
+  const [{ earnedAt }] = stored('badges');
+  await bootAnotherPhone(tables);
+  expect(stored('badges')).toMatchObject([{ earnedAt }]);
+  const { changes } = await global.cloud.pull(null);
+  expect(changes.find(({ table }) => table === 'badges').row.earnedAt).toBe(earnedAt);
 });
 
 test('every kind of record reaches a second device, and settings and drafts do not', async () => {

@@ -4,6 +4,7 @@ import { yearsOfPractice } from '@/scripts/history';
 
 import formatOne from '../fixtures/format-1.json';
 import { act, boot, kill, pass, resetTimers, store, TODAY } from '../support/app';
+import { backupOf, noticeOf, restore } from '../support/backups';
 import { newPhone } from '../support/phone/newPhone';
 import { after, never } from '../support/phone/state';
 
@@ -58,17 +59,6 @@ async function waitAndRetry(app) {
   }
 }
 
-async function backupOf(app) {
-  await act(app.backUp, 1000);
-  return phone.shared.pop();
-}
-
-async function restore(app, file) {
-  phone.pickedFile = file;
-  await act(app.restoreBackup, 1000);
-  await act(() => app.answerQuestion(true), 1000);
-}
-
 const contentOf = (file) =>
   Object.entries(JSON.parse(file).tables).map(([name, records]) => [
     name,
@@ -93,7 +83,7 @@ test('whatever goes wrong in a restore, restoring again gives each record once',
     strike(plan);
     await restore(app, wholeBackup);
     await waitAndRetry(app);
-    const wasToldDone = app.useNotice.getState().text === 'The backup is restored.';
+    const wasToldDone = noticeOf(app)?.startsWith('The backup is restored.');
 
     heal();
     app = await boot();

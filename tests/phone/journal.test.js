@@ -1,7 +1,8 @@
-import { entryOn } from '@/scripts/history';
+import { entryOn, storageWith } from '@/scripts/history';
 
 import {
   act,
+  boot,
   HOUR,
   isOn,
   launch,
@@ -103,9 +104,11 @@ test('a note begun on Summary is there when it is opened again', async () => {
   expect(stored('journal')).toMatchObject([{ text: 'Half' }]);
 });
 
+const isEntryStored = () => stored('journal')[0].text === 'Final words';
+
 test.each([
   ['a failed write and Retry', (key) => key.includes(':journal:') && JSON.parse(''), 'Retry'],
-  ['a kill between the two writes', (key) => (key.includes(':drafts:') ? 'die' : undefined), null],
+  ['a kill just after the entry is stored', () => (isEntryStored() ? 'die' : undefined), null],
 ])('after %s, an older draft does not win', async (_how, fault, control) => {
   expectFailures(/JSON/);
   await withEditedEntry();
@@ -123,6 +126,56 @@ test.each([
   expect(note()).toBe('Final words');
   expect(stored('drafts')).toEqual([]);
 });
+
+test('a draft of format 1 stays, though its entry was saved under a fast clock', async () => {
+  const entry = entryOn(TODAY, 'Saved words', { updatedAt: '2028-01-01T00:00:00.000Z' });
+  const tables = { journal: [entry], drafts: [entryOn(TODAY, 'Typed later')] };
+  phone.disk = new Map(Object.entries(storageWith(tables, 1)));
+  const app = await boot();
+  expect(app.currentDrafts()).toMatchObject([{ text: 'Typed later' }]);
+  expect(stored('drafts')).toHaveLength(1);
+});
+
+test('a draft that is saved while its entry cannot be read keeps the entry’s date', async () => {
+  const entry = entryOn('2027-02-01', 'Saved words');
+  store({ journal: [entry], drafts: [{ ...entry, text: 'Changed words' }] });
+  makeUnreadable('boxbreath:journal:0');
+  const app = await boot();
+  await act(() => app.saveEntry(app.currentDrafts()[0]));
+  phone.beforeRead = () => {};
+  await boot();
+  expect(stored('journal')).toMatchObject([{ text: 'Changed words', createdAt: entry.createdAt }]);
+});
+
+test('a kill while an entry is deleted leaves no draft of it behind', async () => {
+  const entry = entryOn(TODAY, 'Saved words');
+  store({ journal: [entry], drafts: [{ ...entry, text: 'Changed words' }] });
+  const app = await boot();
+  phone.beforeWrite = () => (stored('journal')[0].deleted ? 'die' : undefined);
+  await act(() => app.deleteEntry(entry.id));
+  phone.beforeWrite = () => {};
+  const next = await boot();
+  expect([next.journal.all(), next.currentDrafts()]).toEqual([[], []]);
+});
+
+test.each(['Back', 'journal-save'])(
+  'an editor that was not typed in leaves restored words alone on %s',
+  async (control) => {
+    const entry = entryOn(TODAY, 'Saved words');
+    store({ journal: [entry] });
+    const app = await launch('boxbreath://journal');
+    await tap('Saved words');
+    await act(() => app.journal.save({ ...entry, text: 'Restored words' }));
+    await act(() => app.keepDraft({ ...entry, text: 'Restored draft' }));
+    await setAppState('background');
+    await setAppState('active');
+    await tap(control);
+    await pass(1000);
+    expect(isOn('journal-save')).toBe(false);
+    expect(stored('journal')).toMatchObject([{ text: 'Restored words' }]);
+    expect(stored('drafts')).toMatchObject([{ text: 'Restored draft' }]);
+  },
+);
 
 test('the last keystrokes are kept when the app is left at once', async () => {
   await withEditedEntry();

@@ -1,5 +1,5 @@
 import { daysFrom, shiftDay } from '@/lib/practice/days';
-import { entryOn, sessionOn } from '@/scripts/history';
+import { entryOn, sessionOn, yearsOfPractice } from '@/scripts/history';
 
 import {
   act,
@@ -116,4 +116,18 @@ test('a first read that never returns ends in a message, not an endless splash',
   await launch();
   await pass(20_000);
   expect(shows('Your data could not be read')).toBe(true);
+});
+
+test('hung reads of a year’s history are reported after 15 s, and Retry reads it all', async () => {
+  store(yearsOfPractice(1, 1, TODAY));
+  phone.beforeRead = (key) => /:(sessions|journal):/.test(key) && never();
+  const app = await boot();
+  await pass(15_000);
+  expect(app.useStorage.getState()).toMatchObject({ status: 'ready', readFailed: true });
+  await act(app.backUp, 15_100);
+  expect(app.useNotice.getState().text).toMatch(/would be incomplete/);
+
+  phone.beforeRead = () => {};
+  await act(app.readRemaining, 1000);
+  expect([app.useStorage.getState().readFailed, app.sessions.all().length]).toEqual([false, 1100]);
 });

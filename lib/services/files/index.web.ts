@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { FILE_TYPES, type Picked, type TextFile } from './types';
+import { FILE_TYPES, type PickedFile, type TextFile } from './types';
 
 /** Downloads a file. */
 export async function shareFile({ name, type, text }: TextFile): Promise<void> {
@@ -13,10 +13,13 @@ export async function shareFile({ name, type, text }: TextFile): Promise<void> {
 }
 
 /** Downloads are the user's own files; the app keeps no copy. */
-export function removeSharedFiles(): void {}
+export function removeSharedFiles(_leastAgeMs = 0): void {}
 
-export async function pickFile(largestBytes: number): Promise<Picked> {
+export async function pickFile(): Promise<PickedFile | null> {
   const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
-  if (!file) return 'cancelled';
-  return file.size > largestBytes ? 'tooLarge' : new Uint8Array(await file.arrayBuffer());
+  if (!file) return null;
+  return {
+    bytesUpTo: async (largestBytes) =>
+      file.size > largestBytes ? null : new Uint8Array(await file.arrayBuffer()),
+  };
 }

@@ -9,5 +9,7 @@ export interface TextFile {
   text: string;
 }
 
-/** The bytes of the file that the user chose, or why there are none. */
-export type Picked = Uint8Array | 'cancelled' | 'tooLarge';
+export interface PickedFile {
+  /** Null if it is larger. It can be read once. */
+  bytesUpTo(largestBytes: number): Promise<Uint8Array | null>;
+}

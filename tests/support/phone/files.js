@@ -1,42 +1,80 @@
+import { isIos, never } from './state';
+
+/** The user's own file, as each system's picker knows it. */
+export const ORIGINAL = {
+  ios: 'file:///iCloud%20Drive/backup.json',
+  android: 'content://com.android.providers.downloads.documents/document/msf%3A1042',
+};
+
 export const newFiles = () => ({
+  /** By uri, each file's content and when it was written. */
   files: new Map(),
   shared: [],
-  /** What the user picks, as text or bytes. Null cancels. */
+  /** 'shares', 'cancelsTarget' or 'leavesOpen' */
+  atShareSheet: 'shares',
+  /** What the user picks, as text or bytes, or a promise of it. Null cancels. */
   pickedFile: null,
+  /** Bytes that the picker copied on the UI thread. */
+  copiedByPicker: 0,
 });
 
-export const sharing = () => ({
-  shareAsync: async (uri) => void phone.shared.push(phone.files.get(uri)),
-});
+const writeFile = (uri, content) => phone.files.set(uri, { content, writtenAtMs: Date.now() });
 
-/** The picker copies the file that the user chose into the app's cache. */
+export function sharing() {
+  let isSheetOpen = false;
+  return {
+    async shareAsync(uri) {
+      // SharingModule.kt
+      if (isSheetOpen && !isIos()) throw new Error('Another share request is being processed now.');
+      isSheetOpen = phone.atShareSheet === 'leavesOpen';
+      if (isSheetOpen) return never();
+      // SharingModule.swift has no branch for a target that was chosen and then cancelled.
+      if (phone.atShareSheet === 'cancelsTarget') return isIos() ? never() : undefined;
+      phone.shared.push(phone.files.get(uri).content);
+    },
+  };
+}
+
 export const documentPicker = () => ({
-  async getDocumentAsync() {
-    if (phone.pickedFile === null) return { canceled: true, assets: null };
-    const uri = 'file:///cache/DocumentPicker/copy';
-    phone.files.set(uri, phone.pickedFile);
-    return { canceled: false, assets: [{ uri }] };
+  async getDocumentAsync({ copyToCacheDirectory = true } = {}) {
+    const content = await phone.pickedFile;
+    if (content === null) return { canceled: true, assets: null };
+    const uris = [isIos() ? ORIGINAL.ios : ORIGINAL.android];
+    // DocumentPickerModule.swift opens its picker `asCopy`, whatever the options.
+    if (isIos()) uris.push('file:///tmp/Inbox/backup.json');
+    if (copyToCacheDirectory) {
+      uris.push('file:///cache/DocumentPicker/copy.json');
+      phone.copiedByPicker += Buffer.byteLength(content);
+    }
+    for (const uri of uris) writeFile(uri, content);
+    return { canceled: false, assets: [{ uri: uris.at(-1) }] };
   },
 });
 
 export function fileSystem() {
+  const { PathUtilities } = jest.requireActual('expo-file-system/src/pathUtilities');
+
   class File {
     constructor(...parts) {
-      this.uri = parts.join('/');
+      this.uri = PathUtilities.join(...parts);
     }
     create({ overwrite }) {
       if (phone.files.has(this.uri) && !overwrite) throw new Error('File already exists');
-      phone.files.set(this.uri, '');
+      writeFile(this.uri, '');
     }
     write(text) {
-      phone.files.set(this.uri, text);
+      writeFile(this.uri, text);
     }
     get size() {
-      return Buffer.byteLength(phone.files.get(this.uri));
+      return Buffer.byteLength(phone.files.get(this.uri).content);
+    }
+    get modificationTime() {
+      return phone.files.get(this.uri).writtenAtMs;
     }
     async bytes() {
-      return new Uint8Array(Buffer.from(phone.files.get(this.uri)));
+      return new Uint8Array(Buffer.from(phone.files.get(this.uri).content));
     }
+    // On Android this deletes a picked document too (SAFDocumentFile.kt).
     delete() {
       if (!phone.files.delete(this.uri)) throw new Error('File does not exist');
     }
@@ -48,14 +86,10 @@ export function fileSystem() {
     get exists() {
       return this.paths.length > 0;
     }
-    delete() {
+    list() {
       if (!this.exists) throw new Error('Directory does not exist');
-      this.paths.forEach((path) => phone.files.delete(path));
+      return this.paths.map((path) => new File(path));
     }
   }
-  return {
-    File,
-    Directory,
-    Paths: { cache: 'file:///cache', join: (...parts) => parts.join('/') },
-  };
+  return { File, Directory, Paths: { cache: 'file:///cache/', join: PathUtilities.join } };
 }
