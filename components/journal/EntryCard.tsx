@@ -6,6 +6,7 @@ import { twMerge } from 'tailwind-merge';
 import { Text } from '@/components/ui/Text';
 import { afterSessionText, moodAndStressText } from '@/lib/journal/exportText';
 import { whenText } from '@/lib/practice/dates';
+import { useRegion } from '@/stores/deviceStore';
 import { useSessions } from '@/stores/sessionStore';
 import type { JournalEntry } from '@/types/records';
 
@@ -14,6 +15,7 @@ const PREVIEW_LENGTH = 300;
 
 export const EntryCard = memo(function EntryCard(props: { entry: JournalEntry; isDraft: boolean }) {
   const { entry, isDraft } = props;
+  useRegion();
   const when = isDraft ? 'Draft, not saved yet' : whenText(entry.createdAt, entry.utcOffsetMin);
   const session = useSessions(({ records }) => records.find(({ id }) => id === entry.sessionId));
   return (

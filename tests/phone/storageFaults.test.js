@@ -257,7 +257,7 @@ test('a screen that throws offers a way back', async () => {
   store({ sessions: OLD });
   await launch();
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  jest.spyOn(Intl, 'DateTimeFormat').mockImplementation(diskFull);
+  jest.spyOn(require('@/lib/practice/dates'), 'dayText').mockImplementation(diskFull);
   await tap('Stats');
   expect(shows('This screen could not be shown')).toBe(true);
   await tap('Back to Home');
