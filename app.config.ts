@@ -14,6 +14,7 @@ import {
   LINK_SCHEME,
   type WidgetSize,
 } from './utils/identity';
+import { MINUTE_MS } from './utils/units';
 import { SMALLEST } from './widgets/android/metrics';
 
 const LOCATION_USE = `${APP_NAME} reminds you to breathe when you arrive at or leave a place that you choose. Your location stays on this phone.`;
@@ -51,8 +52,8 @@ const androidWidget = (size: WidgetSize, label: string, description: string): Wi
   maxResizeHeight: '276dp',
   resizeMode: 'horizontal|vertical',
   previewImage: `./assets/images/widget-${size}.png`,
-  // The shortest period that Android allows.
-  updatePeriodMillis: 30 * 60_000,
+  // Each refresh holds a background job for 10 s. An alarm, not this, turns the day over.
+  updatePeriodMillis: 120 * MINUTE_MS,
 });
 
 export default {

@@ -42,7 +42,7 @@ export async function androidChecks(root: string) {
       minHeight: '115dp',
       targetCellHeight: '2',
       resizeMode: 'horizontal|vertical',
-      updatePeriodMillis: '1800000',
+      updatePeriodMillis: '7200000',
       initialLayout: '@layout/widget_placeholder',
       previewImage: `@drawable/${resource}_preview`,
     };

@@ -30,5 +30,10 @@ export const libraryChecks = {
 
     const provider = readFileSync(`${WIDGET_SOURCE}/RNWidgetImageProvider.java`, 'utf8');
     assert.match(provider, /^ +static void deleteWidgetImages\(Context context, int widgetId\)/m);
+
+    // React Native 0.81 cannot end a headless task early, so each lasts this long.
+    const worker = readFileSync(`${WIDGET_SOURCE}/RNWidgetBackgroundTaskWorker.java`, 'utf8');
+    parse(worker);
+    assert.match(worker, /makeNativeMap\(arguments\),\s+10 \* 1000,/);
   },
 };

@@ -104,7 +104,7 @@ const STEPS = {
   midnight: () =>
     dozeUntil(Date.now() + DAY - ((Date.now() + systemOffset(Date.now())) % DAY) + 2000),
 
-  /** Android catches up at its next half-hour refresh. */
+  /** Android catches up at its next periodic refresh. */
   async fly() {
     zone = ZONES[(ZONES.indexOf(zone) + 1) % ZONES.length];
     setTimeZone(zone);

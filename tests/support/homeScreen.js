@@ -33,7 +33,7 @@ export async function removeWidget() {
   await tellWidget('WIDGET_DELETED');
 }
 
-/** Time passes while the phone dozes: no timer runs, and no half-hour refresh. Alarms fire. */
+/** Time passes while the phone dozes: no timer runs, and no periodic refresh. Alarms fire. */
 export async function dozeUntil(instant) {
   jest.setSystemTime(instant);
   if (isAlarmDue()) await runTask(fireAlarms);

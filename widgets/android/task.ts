@@ -15,7 +15,7 @@ async function storedSource(): Promise<WidgetSource> {
   return keys?.length === 0 ? 'unopened' : 'unavailable';
 }
 
-/** On add, resize, removal, reboot and every half hour. */
+/** On add, resize, removal, reboot and every two hours. */
 export async function handleWidgetEvent(event: WidgetTaskHandlerProps) {
   const { widgetAction, widgetInfo } = event;
   const canWait = widgetAction === 'WIDGET_UPDATE' && isSideways(widgetInfo);
