@@ -88,6 +88,7 @@ export default {
     './plugins/withOfflineApp.ts',
     './plugins/withDeviceTransfer.ts',
     './plugins/withExactAlarms.ts',
+    './plugins/withLeftToRight.ts',
     './plugins/withWidgetPlaceholder.ts',
     ['expo-router', { sitemap: false }],
     ['expo-av', { microphonePermission: false }],

@@ -108,6 +108,11 @@ export async function androidChecks(root: string) {
       );
     },
 
+    'Android lays out left to right, whatever a library declares'() {
+      assert.equal(application.$['android:supportsRtl'], 'false');
+      assert.equal(application.$['tools:replace'], 'android:supportsRtl');
+    },
+
     'Android Health Connect entry points'() {
       assert.match(
         JSON.stringify(application),

@@ -28,6 +28,15 @@ export function iosChecks(root: string) {
       for (const key of keys) assert.match(String(info[key]), /^Box Breath \w+ .{15,}\.$/);
     },
 
+    // RCTI18nUtil.m mirrors by the app's own language, and expo-localization by these keys.
+    'iOS has English alone, and so lays out left to right'() {
+      const regions = /knownRegions = \(([^)]*)\)/.exec(
+        text('BoxBreath.xcodeproj/project.pbxproj'),
+      );
+      assert.deepEqual(regions?.[1]?.match(/\w+/g), ['en', 'Base']);
+      assert.doesNotMatch(Object.keys(info).join(), /CFBundleLocalizations|RTL/);
+    },
+
     'iOS runs in the background for geofences alone'() {
       assert.deepEqual(info.UIBackgroundModes, ['location']);
       assert.equal(info.NSSupportsLiveActivities, undefined);
