@@ -5,7 +5,7 @@ import { isLocked } from '@/lib/practice/unlock';
 import { isPermitted, type ReminderAccess } from '@/lib/reminders/access';
 import { activityOf } from '@/lib/reminders/activity';
 import type { ReminderChoices } from '@/lib/reminders/form';
-import { isDuplicate, isWanted, refusalOf } from '@/lib/reminders/rules';
+import { handleOf, isDuplicate, isWanted, refusalOf } from '@/lib/reminders/rules';
 import { reminderScheduler } from '@/lib/services/reminders';
 import { TABLES } from '@/lib/storage/tables';
 import { NEVER_EDITED } from '@/types/fields';
@@ -23,6 +23,9 @@ export const useReminderAccess = create<{ access: ReminderAccess | null }>(() =>
   access: null,
 }));
 
+/** Whether the latest attempt to hand the reminders to the system failed. */
+export const useScheduling = create(() => ({ hasFailed: false }));
+
 export async function checkAccess(): Promise<ReminderAccess> {
   const access = await reminderScheduler.access();
   const isNews = JSON.stringify(access) !== JSON.stringify(useReminderAccess.getState().access);
@@ -34,10 +37,16 @@ export async function checkAccess(): Promise<ReminderAccess> {
 export function useObstacles(): Map<string, string> {
   const all = useReminders((state) => state.records);
   const { access } = useReminderAccess();
+  const { hasFailed } = useScheduling();
   const proUnlocked = usePro();
   if (!access) return new Map();
   const { pendingLimit } = reminderScheduler;
-  return activityOf(all, { access, proUnlocked, pendingLimit }).obstacles;
+  const { active, obstacles } = activityOf(all, { access, proUnlocked, pendingLimit });
+  for (const reminder of active) {
+    const isScheduled = reminder.osNotificationId === handleOf(reminder);
+    if (hasFailed && !isScheduled) obstacles.set(reminder.id, 'scheduling failed, trying again');
+  }
+  return obstacles;
 }
 
 function limitRefusal(reminder: Reminder): string | null {

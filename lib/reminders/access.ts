@@ -3,6 +3,8 @@ import type { Reminder } from '@/types/records';
 /** What the system allows the app. */
 export interface ReminderAccess {
   notifications: boolean;
+  /** Android lets the user block the app's one kind of notification by itself. */
+  channelOn: boolean;
   /** Location access at all times, not only while the app is open. */
   alwaysLocation: boolean;
   preciseLocation: boolean;
@@ -14,8 +16,8 @@ export type Need = keyof ReminderAccess;
 
 /** In the order in which the user would see to them. */
 const NEEDS: Record<Reminder['kind'], Need[]> = {
-  time: ['notifications'],
-  location: ['notifications', 'locationOn', 'alwaysLocation', 'preciseLocation'],
+  time: ['notifications', 'channelOn'],
+  location: ['notifications', 'channelOn', 'locationOn', 'alwaysLocation', 'preciseLocation'],
 };
 
 export const unmetNeeds = (kind: Reminder['kind'], access: ReminderAccess): Need[] =>
@@ -29,6 +31,10 @@ export const NEED_WORDS: Record<Need, { cause: string; advice: string }> = {
   notifications: {
     cause: 'notifications are off',
     advice: 'Notifications are off, so your reminders are inactive. Allow them in system settings.',
+  },
+  channelOn: {
+    cause: '“Reminders” notifications are off',
+    advice: 'In system settings, open this app’s Notifications and turn “Reminders” on.',
   },
   locationOn: {
     cause: 'location is switched off',

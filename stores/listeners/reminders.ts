@@ -6,7 +6,7 @@ import type { Reminder } from '@/types/records';
 import { tryEach } from '@/utils/failures';
 
 import { useDevice } from '../deviceStore';
-import { checkAccess, reminders, useReminderAccess } from '../reminderStore';
+import { checkAccess, reminders, useReminderAccess, useScheduling } from '../reminderStore';
 import { settings } from '../settingsStore';
 import { follow } from './follow';
 
@@ -83,5 +83,13 @@ async function matchSystem() {
 
 /** Makes the system's notifications and geofences equal ours. */
 export function connectReminders() {
-  follow([reminders, settings, useReminderAccess], matchSystem);
+  follow([reminders, settings, useReminderAccess], async () => {
+    try {
+      await matchSystem();
+      useScheduling.setState({ hasFailed: false });
+    } catch (error) {
+      useScheduling.setState({ hasFailed: true });
+      throw error;
+    }
+  });
 }

@@ -14,7 +14,7 @@ import {
   tap,
   type,
 } from '../support/app';
-import { moveTo, switchLocation } from '../support/phone/reminders';
+import { moveTo, switchChannels, switchLocation } from '../support/phone/reminders';
 import { after } from '../support/phone/state';
 
 const MON_TO_SAT = { kind: 'time', label: '', time: '07:30', weekdays: [1, 2, 3, 4, 5, 6] };
@@ -247,6 +247,38 @@ test('a reminder that waits for permission looks on, can be switched off, and th
   expect(toggle().props.accessibilityState.checked).toBe(false);
   expect(phone.pending.size).toBe(0);
 });
+
+test('only the reminder that could not be scheduled is inactive, until a retry works', async () => {
+  expectFailures(/Failed to schedule/);
+  phone.refusesToSchedule = ({ hour }) => hour === 7;
+  await withReminders(MON_TO_SAT, { ...MON_TO_SAT, time: '21:00', weekdays: [0] });
+  await openReminders();
+  expect(screen().getAllByText(/^Inactive: scheduling failed/)).toHaveLength(1);
+  expect(triggers()).toMatchObject([{ hour: 21 }]);
+
+  phone.refusesToSchedule = () => false;
+  await pass(60_000);
+  expect([shows(/^Inactive/), phone.pending.size]).toEqual([false, 7]);
+});
+
+test('a new reminder is inactive if the failure comes before its own turn', async () => {
+  makeUnreadable('boxbreath:geofences');
+  await withReminders(MON_TO_SAT);
+  await openReminders();
+  expect([shows(/^Inactive: scheduling failed/), phone.pending.size]).toEqual([true, 0]);
+});
+
+if (!IS_IOS) {
+  test('reminders are inactive while their channel is blocked, and recover by themselves', async () => {
+    await withReminders(MON_TO_SAT, HERE);
+    await openReminders();
+    await inSystemSettings(() => switchChannels(false));
+    expect(screen().getAllByText(/^Inactive: “Reminders” notifications are off/)).toHaveLength(2);
+    expect(shows('Open settings')).toBe(true);
+    await inSystemSettings(() => switchChannels(true));
+    expect([shows(/^Inactive/), phone.pending.size]).toEqual([false, 6]);
+  });
+}
 
 test('without Pro a place does not run, and says why', async () => {
   const app = await withReminders(HERE);

@@ -8,6 +8,7 @@ import { unwatchPlace, watchedPlaces, watchPlace } from './geofences';
 import {
   cancelWeekly,
   ensureChannel,
+  isChannelOn,
   onTap,
   scheduleWeekly,
   setQuiet,
@@ -23,6 +24,7 @@ export const reminderScheduler: ReminderScheduler = {
     const { android } = await Location.getForegroundPermissionsAsync();
     return {
       notifications: (await Notifications.getPermissionsAsync()).granted,
+      channelOn: await isChannelOn(),
       alwaysLocation: (await Location.getBackgroundPermissionsAsync()).granted,
       // Without these two, Android registers no geofence and reports no error.
       preciseLocation: android?.accuracy !== 'coarse',

@@ -12,6 +12,7 @@ export function createLocalScheduler() {
     pendingLimit: Infinity,
     access: async () => ({
       notifications: true,
+      channelOn: true,
       alwaysLocation: false,
       preciseLocation: true,
       locationOn: true,

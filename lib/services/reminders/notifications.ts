@@ -37,6 +37,12 @@ export async function ensureChannel() {
   });
 }
 
+export async function isChannelOn() {
+  if (Platform.OS !== 'android') return true;
+  const channel = await Notifications.getNotificationChannelAsync(channelId);
+  return channel?.importance !== Notifications.AndroidImportance.NONE;
+}
+
 export async function scheduleWeekly(handle: string, { label, time, weekdays }: TimeReminder) {
   for (const weekday of weekdays) {
     // A request replaces the one with the same identifier.

@@ -35,7 +35,8 @@ export const newPhone = () => ({
   asked: [],
   pending: new Map(),
   delivered: [],
-  channels: new Set(),
+  refusesToSchedule: () => false,
+  channels: new Map(),
   lastResponse: null,
   notificationHandler: null,
   /** The system's location switch, and Android's choice of precise or approximate. */

@@ -8,7 +8,11 @@ export function notifications() {
     ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
     DEFAULT_ACTION_IDENTIFIER: 'expo.modules.notifications.actions.DEFAULT',
     setNotificationHandler: (handler) => (phone.notificationHandler = handler),
-    setNotificationChannelAsync: async (id) => void phone.channels.add(id),
+    // Once a channel exists, its importance is the user's to change.
+    async setNotificationChannelAsync(id, { importance }) {
+      if (!phone.channels.has(id)) phone.channels.set(id, { id, importance });
+    },
+    getNotificationChannelAsync: async (id) => phone.channels.get(id) ?? null,
     getPermissionsAsync: async () => ({ granted: !!phone.granted.notifications }),
     // Android 13 shows no prompt until a channel exists.
     async requestPermissionsAsync() {
@@ -19,6 +23,7 @@ export function notifications() {
     async scheduleNotificationAsync({ identifier = 'generated', content, trigger }) {
       // The library's own validation, which refuses a weekday outside 1 to 7.
       const parsed = parseTrigger(trigger);
+      if (phone.refusesToSchedule(parsed)) throw new Error('Failed to schedule the notification.');
       if (parsed?.type !== 'weekly') phone.delivered.push({ identifier, content });
       // iOS drops requests past 64 without a word.
       else if (!isIos() || phone.pending.size < 64 || phone.pending.has(identifier)) {
@@ -32,6 +37,11 @@ export function notifications() {
     getLastNotificationResponse: () => phone.lastResponse,
     clearLastNotificationResponse: () => (phone.lastResponse = null),
   };
+}
+
+/** The app's permission stays granted. NONE is 2 and DEFAULT 5 (NotificationImportance.java). */
+export function switchChannels(on) {
+  for (const channel of phone.channels.values()) channel.importance = on ? 5 : 2;
 }
 
 /** The pending notifications that the system would show in this minute. */
