@@ -1,4 +1,4 @@
-import { router, useNavigation } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 
@@ -20,9 +20,5 @@ export function useComeBackHere(hasUnsavedText: boolean) {
   }, [hasUnsavedText, navigation, key]);
 }
 
-/** Closes the screens above the topmost unsaved form. Returns whether there is such a form. */
-export function returnToUnsavedForm(): boolean {
-  const count = [...forms].at(-1)?.();
-  if (count) router.dismiss(count);
-  return count !== undefined;
-}
+/** How many screens lie above the topmost unsaved form. Undefined if there is no such form. */
+export const screensAboveUnsavedForm = () => [...forms].at(-1)?.();

@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 
-import { returnToUnsavedForm } from '@/components/form/unsavedForms';
+import { screensAboveUnsavedForm } from '@/components/form/unsavedForms';
 
 export const goHome = () => router.dismissTo('/');
 
 /** Home, unless a link opened the session over a form that is not saved yet. */
 export function leaveSession() {
-  if (!returnToUnsavedForm()) goHome();
+  const count = screensAboveUnsavedForm();
+  if (count === undefined) goHome();
+  else if (count > 0) router.dismiss(count);
 }
 
 /** A screen opened by its address has nothing behind it. */

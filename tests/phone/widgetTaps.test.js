@@ -66,6 +66,34 @@ test.each([
   expect(screen().getByLabelText(field).props.value).toBe('2');
 });
 
+describe('with an unsaved form beneath Summary', () => {
+  beforeEach(async () => {
+    store();
+    await launch('boxbreath://settings');
+    for (const name of ['Goals & reminders', 'New reminder']) await tap(name);
+    await type('Label', 'Typed');
+    await openLink(PLAIN_LINK);
+    await pass(40_500);
+    await tap('session-stop');
+  });
+
+  test('a link asks over the form, and Discard follows it', async () => {
+    await openLink('boxbreath://stats');
+    expect([shows('Discard your changes?'), isOn('summary-save')]).toEqual([true, false]);
+    await tap('Discard');
+    expect(isOn('stats-sessions')).toBe(true);
+  });
+
+  test('a link asks from a second form of that kind too, and Keep editing drops it', async () => {
+    await tap('Set a daily reminder');
+    await openLink('boxbreath://');
+    await tap('Keep editing');
+    expect(screen().getByLabelText('Label').props.value).toBe('Typed');
+    await tap('Save');
+    expect(shows('Daily goal in minutes')).toBe(true);
+  });
+});
+
 if (!IS_IOS) {
   beforeEach(async () => {
     store();
