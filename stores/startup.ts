@@ -14,12 +14,12 @@ import { connectHealth } from './listeners/health';
 import { connectReminders } from './listeners/reminders';
 import { connectSessionCues } from './listeners/sessionCues';
 import { connectSessionSound } from './listeners/sessionSound';
-import { connectUsedTaps } from './listeners/usedTaps';
 import { connectWidget } from './listeners/widget';
 import { useLaunchSnapshot } from './progressStore';
 import { checkpoints, recoverSessions, sessions } from './sessionStore';
 import { goal } from './settingsStore';
 import { disk, isBarred, setStatus, useStorage } from './storageStore';
+import { connectTaps } from './tapStore';
 import { tidyUp } from './tidyUp';
 import { restoreQuietly } from './unlockStore';
 
@@ -53,7 +53,7 @@ async function readFirst() {
 /** Each listener is connected as soon as what it needs has been read. */
 async function readRestAndConnect() {
   const leftOpen = checkpoints.all();
-  connectUsedTaps();
+  connectTaps();
   await firstScreenBuilt;
   connectReminders();
   connectWidget();

@@ -6,10 +6,10 @@ import { storeSnapshot } from '@/widgets/snapshot';
 import type { WidgetSource } from '@/widgets/view';
 
 import { useDevice } from '../deviceStore';
-import { useLink } from '../linkStore';
 import { patterns } from '../patternStore';
 import { sessions } from '../sessionStore';
 import { goal, settings } from '../settingsStore';
+import { useTaps } from '../tapStore';
 import { widgetSource } from '../widgetStore';
 import { follow } from './follow';
 
@@ -19,7 +19,7 @@ function occasion() {
   return {
     dayEndsAtMs,
     // A Start link works once, so Android's widget needs a new one.
-    lastTap: useLink.getState().usedTaps.at(-1),
+    lastTap: useTaps.getState().taps.at(-1),
     // Voltra may have deleted the timeline while no widget was placed, and one may be added next.
     isLeavingIos: Platform.OS === 'ios' && !inFront,
   };
@@ -32,7 +32,7 @@ async function store(source: WidgetSource) {
 export function connectWidget() {
   let published: string | undefined;
 
-  const stores = [sessions, goal, patterns, settings, useLink];
+  const stores = [sessions, goal, patterns, settings, useTaps];
   follow(stores, async () => {
     const source = widgetSource();
     const content = JSON.stringify([source, occasion()]);
