@@ -43,7 +43,10 @@ export function connectHealth() {
     // The health store follows the disk. Ahead of it, a kill would part a session from its sample.
     if (!(await sessions.whenStored())) return;
 
-    const steps = [() => tryEach(deleted, deleteSample), () => tryEach(unwritten, writeSample)];
-    await tryEach(steps, (step) => step());
+    try {
+      await tryEach(deleted, deleteSample);
+    } finally {
+      await tryEach(unwritten, writeSample);
+    }
   });
 }

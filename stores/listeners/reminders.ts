@@ -73,11 +73,10 @@ async function matchSystem() {
   const toSchedule = active.filter((reminder) => !isUpToDate(reminder));
 
   // Cancelling comes first, which makes room under the system's limit.
-  const steps = [() => tryEach(toCancel, cancel), () => tryEach(toSchedule, schedule)];
   try {
-    await tryEach(steps, (step) => step());
+    await tryEach(toCancel, cancel);
   } finally {
-    noteHandles(wantedHandles);
+    await tryEach(toSchedule, schedule).finally(() => noteHandles(wantedHandles));
   }
 }
 

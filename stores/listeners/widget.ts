@@ -1,9 +1,7 @@
 import { Platform } from 'react-native';
 
-import { tryEach } from '@/utils/failures';
 import { publishWidget } from '@/widgets/host';
 import { storeSnapshot } from '@/widgets/snapshot';
-import type { WidgetSource } from '@/widgets/view';
 
 import { useDevice } from '../deviceStore';
 import { patterns } from '../patternStore';
@@ -25,10 +23,6 @@ function occasion() {
   };
 }
 
-async function store(source: WidgetSource) {
-  if (sessions.isWhole()) await storeSnapshot(typeof source === 'string' ? null : source);
-}
-
 export function connectWidget() {
   let published: string | undefined;
 
@@ -38,7 +32,11 @@ export function connectWidget() {
     const content = JSON.stringify([source, occasion()]);
     if (content === published) return;
     published = undefined;
-    await tryEach([store, publishWidget], (step) => step(source));
+    try {
+      if (sessions.isWhole()) await storeSnapshot(typeof source === 'string' ? null : source);
+    } finally {
+      await publishWidget(source);
+    }
     published = content;
   });
 }
