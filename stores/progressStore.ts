@@ -2,9 +2,11 @@ import { create } from 'zustand';
 
 import { progressOn, type Progress } from '@/lib/practice/progress';
 import { NO_STREAK, secondsByDay, type SecondsByDay } from '@/lib/practice/streak';
+import type { Session } from '@/types/records';
 import { memoizeLast } from '@/utils/memoizeLast';
 import type { Snapshot } from '@/widgets/snapshot';
 
+import type { ReadStatus } from './collection';
 import { useDevice } from './deviceStore';
 import { sessions, useSessions } from './sessionStore';
 import { goal, useGoalMinutes } from './settingsStore';
@@ -16,11 +18,18 @@ const daysOf = memoizeLast(secondsByDay);
 const progressOf = memoizeLast(progressOn);
 
 /** Null until every session has been read: no figure comes from part of the history. */
-export function practiceDays(): SecondsByDay | null {
-  return sessions.isWhole() ? daysOf(sessions.all()) : null;
+function daysIn({
+  status,
+  records,
+}: {
+  status: ReadStatus;
+  records: Session[];
+}): SecondsByDay | null {
+  return status === 'whole' ? daysOf(records) : null;
 }
 
-export const usePracticeDays = () => useSessions(practiceDays);
+export const practiceDays = () => daysIn(sessions.store.getState());
+export const usePracticeDays = () => useSessions(daysIn);
 export const useToday = () => useDevice((state) => state.today);
 
 export function currentProgress(): Progress | null {
@@ -35,7 +44,7 @@ export function useProgress(): (Progress & { hasSessions: boolean }) | null {
   const days = usePracticeDays();
   const { snapshot } = useLaunchSnapshot();
   if (days) {
-    const hasSessions = sessions.all().length > 0;
+    const hasSessions = Object.keys(days).length > 0;
     return { ...progressOf(today, days, goalMinutes, NO_STREAK), hasSessions };
   }
   if (snapshot?.goalMinutes !== goalMinutes) return null;
