@@ -17,7 +17,7 @@ import {
 import { MINUTE_MS } from './utils/units';
 import { SMALLEST } from './widgets/android/metrics';
 
-const LOCATION_USE = `${APP_NAME} reminds you to breathe when you arrive at or leave a place that you choose. Your location stays on this phone.`;
+const LOCATION_USE = `${APP_NAME} reminds you to breathe when you arrive at or leave a place that you choose. The app sends your location to no one. iOS includes the places that you choose in this phone’s backup.`;
 
 const iosWidget = {
   groupIdentifier: `group.${APP_ID}`,

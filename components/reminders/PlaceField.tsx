@@ -58,6 +58,11 @@ export function PlaceField({ value, onChange, error }: Props) {
         />
       )}
       {problem ? <Text variant="error">{problem}</Text> : null}
+      {Platform.OS === 'ios' && (
+        <Text variant="subtle">
+          While the reminder is on, iOS includes this place in the phone’s backup.
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { Screen } from '@/components/shell/Screen';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -8,9 +10,16 @@ export const PrivacyScreen = () => (
     <RowGroup>
       <Row
         icon="smartphone"
-        title="Your data stays on this device"
-        detail={`${APP_NAME} has no account, no advertising and no analytics, and it sends nothing to anyone. Your data is kept out of the phone’s cloud backup.`}
+        title="Your records stay on this device"
+        detail={`${APP_NAME} has no account, no advertising and no analytics, and it sends nothing to anyone. Your sessions, journal and other records are kept out of the phone’s cloud backup.`}
       />
+      {Platform.OS !== 'android' && (
+        <Row
+          icon="cloud"
+          title="Two things are in an iPhone’s backup"
+          detail="The coordinates and radius of each active place reminder, and what the widget shows: your minutes, goal, streak, last seven days and session length, even with no widget placed. With one placed, also your default pattern’s name."
+        />
+      )}
       <Row
         icon="heart"
         title="Health"
@@ -23,7 +32,7 @@ export const PrivacyScreen = () => (
       />
       <Row
         icon="share"
-        title="What leaves is what you take out"
+        title="What you take out"
         detail="A backup or an export goes where you send it, and has no password. Android’s direct phone-to-phone transfer also carries your data. The widget shows your minutes and streak to whoever sees your screen."
       />
       <Row

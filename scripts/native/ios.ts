@@ -26,6 +26,7 @@ export function iosChecks(root: string) {
         'NSLocationWhenInUseUsageDescription',
       ]);
       for (const key of keys) assert.match(String(info[key]), /^Box Breath \w+ .{15,}\.$/);
+      assert.match(String(info.NSLocationAlwaysAndWhenInUseUsageDescription), /phone’s backup/);
     },
 
     // RCTI18nUtil.m mirrors by the app's own language, and expo-localization by these keys.

@@ -160,6 +160,16 @@ test('an eleventh place is refused, and deleting the last stops the monitoring',
   expect([phone.regions, phone.disk.has('boxbreath:geofences')]).toEqual([null, false]);
 });
 
+test('an iPhone says that its backup holds a place, and the system is given no label', async () => {
+  await withReminders(HERE);
+  expect(JSON.stringify(phone.regions)).not.toContain('Office');
+  await launch('boxbreath://settings');
+  await tap('Privacy');
+  expect(shows(/coordinates and radius of each active place/)).toBe(IS_IOS);
+  for (const name of ['Back', 'Goals & reminders', 'Office']) await tap(name);
+  expect(shows(/includes this place in the phone’s backup/)).toBe(IS_IOS);
+});
+
 test('the current place fills the form', async () => {
   await withReminders();
   await launch('boxbreath://settings');

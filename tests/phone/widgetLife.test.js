@@ -94,6 +94,25 @@ test('after a lost streak, Home and the widget say the same', async () => {
 });
 
 if (IS_IOS) {
+  test('a pattern’s own name is in the backed-up timeline only while a widget is placed', async () => {
+    const own = { ...CLASSIC, id: 'own', name: 'Panic', isBuiltIn: false };
+    store({ settings: { proUnlocked: true, defaultPatternId: 'own' }, patterns: [own] });
+    const holdsName = () => JSON.stringify(phone.widget.timeline).includes('Panic');
+    async function visit(state) {
+      await setAppState(state);
+      await pass(100);
+    }
+    await boot();
+    await visit('background');
+    await addWidget();
+    expect([holdsName(), widget().texts.includes('Your pattern')]).toEqual([false, true]);
+    await visit('active');
+    expect(widget().texts).toContain('Panic');
+    await removeWidget();
+    await visit('background');
+    expect(holdsName()).toBe(false);
+  });
+
   test('VoiceOver is given each fact once', async () => {
     store({ sessions: streakOf(3) });
     await addWidget();
