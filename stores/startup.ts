@@ -53,9 +53,10 @@ async function readFirst() {
 /** Each listener is connected as soon as what it needs has been read. */
 async function readRestAndConnect() {
   const leftOpen = checkpoints.all();
-  connectTaps();
   await firstScreenBuilt;
   connectReminders();
+  // Together, because a token stored without the redraw would leave Start dead.
+  connectTaps();
   connectWidget();
 
   await sessions.read();

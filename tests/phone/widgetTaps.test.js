@@ -4,6 +4,7 @@ import {
   IS_IOS,
   isOn,
   launch,
+  newProcess,
   openLink,
   pass,
   recreateActivity,
@@ -16,6 +17,7 @@ import {
   type,
 } from '../support/app';
 import { addWidget, widget } from '../support/homeScreen';
+import { noteLink } from '../support/phone/links';
 
 const PLAIN_LINK = 'boxbreath://session';
 const REMINDER = {
@@ -136,6 +138,22 @@ if (!IS_IOS) {
     await launch(widget().startLink, 5000, () => (phone.appState = 'background'));
     phone.appState = 'active';
     await launch(widget().startLink);
+    expect(isInSession()).toBe(true);
+  });
+
+  test('Start works again after the process died before its first screen', async () => {
+    await newProcess();
+    noteLink(widget().startLink);
+    await act(require('@/stores/startup').startApp, 5000);
+    await launch(widget().startLink);
+    expect(isInSession()).toBe(true);
+  });
+
+  test('Start works again after a session too short to change the widget', async () => {
+    await launch();
+    await openLink(widget().startLink);
+    await tap('session-stop');
+    await openLink(widget().startLink);
     expect(isInSession()).toBe(true);
   });
 
