@@ -166,7 +166,7 @@ test('an iPhone says that its backup holds a place, and the system is given no l
   await launch('boxbreath://settings');
   await tap('Privacy');
   expect(shows(/coordinates and radius of each active place/)).toBe(IS_IOS);
-  for (const name of ['Back', 'Goals & reminders', 'Office']) await tap(name);
+  for (const name of ['Back', 'Goals & reminders', 'Arrive · Office']) await tap(name);
   expect(shows(/includes this place in the phone’s backup/)).toBe(IS_IOS);
 });
 

@@ -113,6 +113,16 @@ if (IS_IOS) {
     expect(holdsName()).toBe(false);
   });
 
+  test('leaving the app puts back a timeline that Voltra deleted late', async () => {
+    store({ sessions: streakOf(3) });
+    phone.widget.cleanUpLagMs = 50;
+    await boot();
+    expect(phone.widget.timeline).toBeNull();
+    await setAppState('inactive');
+    await addWidget();
+    expect(widget().texts).toContain('3-day streak');
+  });
+
   test('VoiceOver is given each fact once', async () => {
     store({ sessions: streakOf(3) });
     await addWidget();
@@ -162,6 +172,24 @@ if (IS_IOS) {
     phone.isLandscape = false;
     await dozeUntil(MIDNIGHT + 6 * 60_000);
     expect(widget().texts).toContain('Tuesday');
+  });
+
+  test('a tablet’s home screen turns, so there it is drawn in landscape too', async () => {
+    store({ sessions: streakOf(3) });
+    Object.assign(phone, { isTablet: true, isLandscape: true });
+    await addWidget();
+    await boot();
+    expect(widget().texts).toContain('3-day streak');
+  });
+
+  test('a process that outlives a flight draws the new zone’s day', async () => {
+    store({ sessions: streakOf(3) });
+    await boot();
+    await kill();
+    await addWidget();
+    setTimeZone('Pacific/Honolulu');
+    await tellWidget('WIDGET_UPDATE');
+    expect(widget().texts).toContain('Sunday');
   });
 
   test('the ring starts at the top, in SVG that Android’s renderer knows', async () => {

@@ -31,10 +31,13 @@ import { newPhone } from '../support/phone/newPhone';
 import { MEDIUM } from '../support/phone/widgets';
 
 const DAY = 24 * HOUR;
+const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
 const ZONES = ['Europe/Paris', 'Pacific/Auckland', 'Pacific/Honolulu'];
 
 /** The app of the current run, the zone now, and the zone in which the app was last open. */
 let app, zone, zoneWhenOpen;
+/** The links that have reached the app. */
+let followed;
 
 const isPlaced = () => phone.widget.placed.length > 0;
 const liveSessions = () => stored('sessions').filter((session) => !session.deleted);
@@ -57,6 +60,7 @@ function figuresIn(someZone) {
 
 /** Brings the app to the front, by `link` or from Recents, does something, and leaves. */
 async function visit(link, action = async () => {}) {
+  followed.push(link);
   if (phone.root) {
     if (link) await openLink(link);
     await setAppState('active');
@@ -81,6 +85,12 @@ async function breathe() {
   expect(liveSessions()).toHaveLength(before + 1);
 }
 
+/** Too short to record, so the widget's figures stay as they are. */
+async function giveUp() {
+  await tap('session-stop');
+  await tap('summary-save');
+}
+
 const STEPS = {
   add: () => addWidget(),
   remove: removeWidget,
@@ -92,6 +102,17 @@ const STEPS = {
   reopen: () => visit(null),
   tapBody: () => isPlaced() && visit(widget().tapLink),
   tapStart: () => isPlaced() && visit(widget().startLink, breathe),
+  tapStartBriefly: () => isPlaced() && visit(widget().startLink, giveUp),
+
+  /** The Activity is paused before the first screen, and the app is then swiped away. */
+  async tapStartAndLeave() {
+    if (!isPlaced()) return;
+    phone.appState = 'background';
+    followed.push(widget().startLink);
+    await launch(widget().startLink);
+    await kill();
+    zoneWhenOpen = zone;
+  },
 
   /** Start with the app swiped away, so that its link becomes the task's first intent. */
   async tapStartAfresh() {
@@ -117,9 +138,14 @@ test('whatever happens, the widget equals Home, and each Start gives one session
     minLength: 14,
     maxLength: 14,
   });
-  const property = fc.asyncProperty(scripts, fc.boolean(), async (script, startsPlaced) => {
+  const habits = fc.record({ startsPlaced: fc.boolean(), isOdd: fc.boolean() });
+  const property = fc.asyncProperty(scripts, habits, async (script, { startsPlaced, isOdd }) => {
     await kill();
     global.phone = newPhone();
+    // Android's odd case is a tablet on its side, and iOS's a late clean-up by Voltra.
+    Object.assign(phone, { isTablet: isOdd, isLandscape: isOdd });
+    phone.widget.cleanUpLagMs = isOdd ? 50 : 0;
+    followed = [];
     resetTimers(START);
     setTimeZone((zone = ZONES[0]));
     store({ goal: [{ id: 'goal', updatedAt: new Date(START).toISOString(), dailyMinutes: 1 }] });
@@ -130,6 +156,9 @@ test('whatever happens, the widget equals Home, and each Start gives one session
       // iOS keeps the midnights of the zone in which the app was last open.
       const { minutes, streak } = figuresIn(IS_IOS ? zoneWhenOpen : zone);
       expect(widget().texts).toEqual(expect.arrayContaining([minutes, streak]));
+      if (IS_IOS) continue;
+      expect(widget().texts).toContain(WEEKDAYS[systemClock().getUTCDay()]);
+      expect(followed).not.toContain(widget().startLink);
     }
   });
   await fc.assert(property, { numRuns: Number(process.env.RUNS ?? 6), endOnFailure: true });

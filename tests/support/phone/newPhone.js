@@ -53,6 +53,14 @@ export const newPhone = () => ({
     after: () => {},
   },
   isLandscape: false,
+  isTablet: false,
   alarms: newAlarms(),
-  widget: { timeline: null, placed: [], drawn: new Map(), updates: 0, broken: false },
+  widget: {
+    timeline: null,
+    placed: [],
+    drawn: new Map(),
+    updates: 0,
+    broken: false,
+    cleanUpLagMs: 0,
+  },
 });

@@ -11,18 +11,21 @@ function noteUpdate() {
 }
 
 export function nativeVoltra() {
-  let configurations = null;
+  let firstAnswer = null;
   /** As the module starts it asks WidgetKit, and deletes the timeline if no widget is placed. */
   function startModule() {
-    configurations ??= after(20).then(() => {
+    if (firstAnswer) return;
+    // In a task of its own, which may end after a later question's (VoltraWidgetService.swift).
+    void after(20 + phone.widget.cleanUpLagMs).then(() => {
       if (phone.widget.placed.length === 0) phone.widget.timeline = null;
     });
+    firstAnswer = after(20);
   }
   return {
     getNativeVoltra: () => ({
       async getActiveWidgets() {
         startModule();
-        await configurations;
+        await firstAnswer;
         return phone.widget.placed;
       },
       async scheduleWidget(id, json) {
@@ -36,10 +39,12 @@ export function nativeVoltra() {
   };
 }
 
-export const screenInfo = () =>
-  phone.isLandscape
-    ? { screenWidthDp: 840, screenHeightDp: 360 }
-    : { screenWidthDp: 390, screenHeightDp: 810 };
+export function screenInfo() {
+  const [short, long] = phone.isTablet ? [600, 960] : [390, 810];
+  return phone.isLandscape
+    ? { screenWidthDp: long, screenHeightDp: short }
+    : { screenWidthDp: short, screenHeightDp: long };
+}
 
 export const nativeAndroidWidget = () => ({
   AndroidWidget: {
