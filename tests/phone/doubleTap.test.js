@@ -1,3 +1,4 @@
+import { CLASSIC } from '@/lib/breathing/patterns';
 import { sessionOn } from '@/scripts/history';
 
 import {
@@ -91,6 +92,15 @@ test('quick taps on neighbouring tabs count, and so does one that follows a miss
   await pass(1000);
   await doubleTap('No entries yet', 'journal-new');
   expect(isOn('journal-text')).toBe(true);
+});
+
+test('of quick taps on two patterns, the second is chosen', async () => {
+  const patterns = ['One', 'Two'].map((name) => ({ ...CLASSIC, id: name, name, isBuiltIn: false }));
+  store({ settings: { proUnlocked: true }, patterns });
+  await launch('boxbreath://settings');
+  await tap('Patterns');
+  await doubleTap('One', 'Two');
+  expect(stored('settings')).toMatchObject([{ defaultPatternId: 'Two' }]);
 });
 
 describe('in the reminder editor', () => {

@@ -1,4 +1,5 @@
 import { daysFrom, shiftDay } from '@/lib/practice/days';
+import { PALETTES } from '@/lib/theme/palette';
 import { entryOn, sessionOn } from '@/scripts/history';
 
 import {
@@ -64,6 +65,10 @@ test('a worked case: totals, streaks and the chart’s bars', async () => {
   // A number over a shorter bar would lie across its taller neighbour.
   await act(() => chart.props.onResponderRelease({ nativeEvent: { locationX: 155 } }));
   expect([shows('Tue, Mar 16, 2027: 5 min'), textOf('stats-bar')]).toEqual([true, '11']);
+  const fills = chart
+    .findAllByType(require('react-native-svg').Rect)
+    .map(({ props }) => props.fill);
+  expect(fills.indexOf(PALETTES.light.foreground)).toBe(15);
 });
 
 test('History says a pace other than a second, and the averages follow the period', async () => {
