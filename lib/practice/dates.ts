@@ -1,5 +1,5 @@
 // Dates and times in English, in the region's order. Hermes's Intl cannot write them: it misses the
-// phone's 24-hour switch, and most regions have no English locale.
+// phone's 24-hour switch, and many regions have no English locale.
 import type { Day } from '@/types/records';
 import { MINUTE_MS } from '@/utils/units';
 
