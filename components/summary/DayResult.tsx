@@ -21,7 +21,7 @@ export function DayResult({ session }: { session: Session }) {
       <MinutesRing progress={progress} when={when} size={92} />
       <View className="shrink grow basis-[8rem]">
         <Text variant="heading">{headline}</Text>
-        <Text variant="strong">{streak}</Text>
+        {streak && <Text variant="strong">{streak}</Text>}
         <Text variant="subtle">{change}</Text>
       </View>
     </View>

@@ -14,13 +14,14 @@ import { Scale } from '@/components/ui/Scale';
 import { Text } from '@/components/ui/Text';
 import { CLOSING_WORDS } from '@/lib/breathing/phaseWords';
 import { isLongEnough, SHORTEST_RECORDED_SEC } from '@/lib/practice/record';
-import { useLiveSession } from '@/stores/liveSessionStore';
-import { rateSession, sessions, useSessions } from '@/stores/sessionStore';
+import { useLiveSession, type Outcome } from '@/stores/liveSessionStore';
+import { rateSession, useSessions } from '@/stores/sessionStore';
 import type { Session } from '@/types/records';
 import { clockText } from '@/utils/words';
 
+import { BadgesAndNote } from './BadgesAndNote';
 import { DayResult } from './DayResult';
-import { BadgesAndNote, FirstSessionOffer } from './NextSteps';
+import { BackupOffer, HabitOffer } from './Offers';
 
 const Figures = ({ session: { durationSec, cycles } }: { session: Session }) => (
   <View className="flex-row">
@@ -29,26 +30,28 @@ const Figures = ({ session: { durationSec, cycles } }: { session: Session }) => 
   </View>
 );
 
-function Recorded({ session }: { session: Session }) {
-  const rating = useSessions(() => sessions.find(session.id)?.calmRating ?? null);
+function Recorded({ outcome }: { outcome: Outcome }) {
+  const { session } = outcome;
+  const recorded = useSessions(({ records }) => records.findLast(({ id }) => id === session.id));
   return (
     <>
       <Text role="heading" aria-level={2} variant="title" className="text-center">
         {CLOSING_WORDS}
       </Text>
       <Card className="gap-3">
-        <DayResult session={session} />
         <Figures session={session} />
+        <DayResult session={session} />
       </Card>
       <Scale
         label="How calm do you feel?"
         ends={['Not calm', 'Very calm']}
-        value={rating}
+        value={recorded?.calmRating ?? null}
         onChange={(calmRating) => rateSession(session.id, calmRating)}
         onClear={() => rateSession(session.id, null)}
       />
-      <BadgesAndNote session={session} />
-      <FirstSessionOffer />
+      <BadgesAndNote outcome={outcome} />
+      <HabitOffer />
+      <BackupOffer />
     </>
   );
 }
@@ -66,7 +69,8 @@ const TooShort = ({ session }: { session: Session }) => (
   </>
 );
 
-function Summary({ session }: { session: Session }) {
+function Summary({ outcome }: { outcome: Outcome }) {
+  const { session } = outcome;
   const isRecorded = isLongEnough(session);
   const label = isRecorded ? 'Save' : 'Done';
   return (
@@ -76,7 +80,7 @@ function Summary({ session }: { session: Session }) {
       isCompact
       footer={<Button size="large" testID="summary-save" label={label} onPress={leaveSession} />}
     >
-      {isRecorded ? <Recorded session={session} /> : <TooShort session={session} />}
+      {isRecorded ? <Recorded outcome={outcome} /> : <TooShort session={session} />}
     </Screen>
   );
 }
@@ -88,7 +92,7 @@ export function SummaryScreen() {
   const { session, unwell } = outcome;
   return (
     <Dimmable>
-      {unwell ? <UnwellScreen session={session} /> : <Summary session={session} />}
+      {unwell ? <UnwellScreen session={session} /> : <Summary outcome={outcome} />}
     </Dimmable>
   );
 }

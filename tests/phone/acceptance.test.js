@@ -97,7 +97,7 @@ test('4. Streak', async () => {
   await pass(360_000);
   await tap('session-stop');
 
-  expect(shows('Up from 2 · 6 of 5 min today')).toBe(true);
+  expect(['3-day streak', 'Up from 2'].map(shows)).toEqual([true, true]);
   await tap('summary-save');
   expect(textOf('home-streak')).toBe('3-day streak');
 });
