@@ -1,11 +1,12 @@
 // What a session sounds like, and the ways to change that.
 import { withClassic } from '@/lib/practice/unlock';
 import type { Pattern, TrackId } from '@/types/records';
-import type { Settings } from '@/types/settings';
+import type { CueSound, Settings } from '@/types/settings';
 
 import { changeLiveTrack, useLiveSession } from './liveSessionStore';
-import { patterns, useDefaultPattern } from './patternStore';
-import { changeSettings, useSetting } from './settingsStore';
+import { defaultPattern, patterns, useDefaultPattern } from './patternStore';
+import { changeSettings, settings, useSetting } from './settingsStore';
+import { endSample, sampleCue, sampleTrack } from './soundSample';
 
 /** The pattern's music, as every screen shows it. */
 export const trackOf = (pattern: Pattern, musicOn: boolean) => (musicOn ? pattern.trackId : null);
@@ -28,7 +29,22 @@ export function useIsVoiceOn() {
   return useSetting('cueSound') === 'voice' && !isMuted;
 }
 
-export const setMuted = (isMuted: boolean) => changeSettings({ isMuted });
+export function setMuted(isMuted: boolean) {
+  endSample();
+  void changeSettings({ isMuted });
+}
+
+export function chooseCueSound(cueSound: CueSound) {
+  void changeSettings({ cueSound });
+  sampleCue(soundOf(defaultPattern(), settings.get()).cues);
+}
+
+export function chooseVolume(musicVolume: number) {
+  void changeSettings({ musicVolume });
+  const { track, cues } = soundOf(defaultPattern(), settings.get());
+  if (track) sampleTrack(track);
+  else sampleCue(cues);
+}
 
 /** Choosing a track means hearing it, whatever silenced the music before. */
 export const letMusicPlay = () => changeSettings({ musicOn: true, isMuted: false });

@@ -1,8 +1,10 @@
+import { twMerge } from 'tailwind-merge';
+
 import { Button } from '@/components/ui/Button';
 import { useSetting } from '@/stores/settingsStore';
 import { setMuted } from '@/stores/soundStore';
 
-export function MuteButton({ testID }: { testID: string }) {
+export function MuteButton({ testID, className }: { testID: string; className?: string }) {
   const isMuted = useSetting('isMuted');
   const sounds = useSetting('cueSound') === 'none' ? 'music' : 'music and cues';
   return (
@@ -10,7 +12,7 @@ export function MuteButton({ testID }: { testID: string }) {
       repeats
       size="icon"
       variant="outline"
-      className="h-14 w-14"
+      className={twMerge('h-14 w-14', className)}
       testID={testID}
       icon={isMuted ? 'volume-x' : 'volume-2'}
       label={`Turn ${sounds} ${isMuted ? 'on' : 'off'}`}

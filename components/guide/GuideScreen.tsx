@@ -17,10 +17,10 @@ const DIRECTIONS: Record<Phase, IconName> = {
 
 export const GuideScreen = () => (
   <Screen title="How it works">
-    <Card className="items-center">
+    <Card className="flex-row justify-center">
       <HowItWorks />
     </Card>
-    <RowGroup note="Sit or lie comfortably, and never force a breath or a hold. If four counts feel long, choose a quicker pace on Home.">
+    <RowGroup note="Sit or lie comfortably, and never force a breath or a hold. If the counts feel long, choose a quicker pace on Home.">
       {PHASES.map((phase) => (
         <Row
           key={phase}

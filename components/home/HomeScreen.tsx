@@ -1,18 +1,21 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { View } from 'react-native';
 
+import { MuteButton } from '@/components/guidance/MuteButton';
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
 import { Choice } from '@/components/ui/Choice';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { lengthChoices } from '@/lib/breathing/lengthChoices';
-import { countsText } from '@/lib/breathing/patterns';
+import { countsText, paceText } from '@/lib/breathing/patterns';
 import { openSession } from '@/stores/liveSessionStore';
 import { useDefaultPattern } from '@/stores/patternStore';
 import type { Pattern } from '@/types/records';
 import { APP_NAME } from '@/utils/identity';
 
+import { GuidanceRow } from './GuidanceRow';
 import { TodayCard } from './TodayCard';
 
 function StartFooter({ pattern }: { pattern: Pattern }) {
@@ -23,11 +26,9 @@ function StartFooter({ pattern }: { pattern: Pattern }) {
     label,
     testID: `home-length-${name}`,
   }));
-  // The pattern's own length may since have become the one that was chosen.
-  const chosen = options.some(({ value }) => value === minutes) ? minutes : null;
 
   function start() {
-    openSession(chosen ?? undefined);
+    openSession(minutes ?? undefined);
     router.navigate('/session');
     setMinutes(null);
   }
@@ -38,24 +39,37 @@ function StartFooter({ pattern }: { pattern: Pattern }) {
         hideLabel
         label="Length of this session"
         options={options}
-        value={chosen}
+        value={minutes}
         onChange={setMinutes}
       />
-      <Button label="Start" icon="play" size="large" testID="home-start" onPress={start} />
+      <View className="flex-row items-center gap-2">
+        <Button
+          label="Start"
+          icon="play"
+          size="large"
+          className="flex-1"
+          testID="home-start"
+          onPress={start}
+        />
+        <MuteButton testID="home-mute" className="rounded-lg" />
+      </View>
     </>
   );
 }
 
 export function HomeScreen() {
   const pattern = useDefaultPattern();
+  // Another pattern, or a length saved since, takes the place of a quick length tapped earlier.
+  const savedLength = `${pattern.id} ${pattern.endValue} ${pattern.endMode}`;
+  const footer = <StartFooter key={savedLength} pattern={pattern} />;
   return (
-    <Screen title={APP_NAME} variant="tab" isCompact footer={<StartFooter pattern={pattern} />}>
+    <Screen title={APP_NAME} variant="tab" isCompact footer={footer}>
       <TodayCard />
       <RowGroup>
         <Row
           icon="wind"
           title={`${pattern.name} ${countsText(pattern)}`}
-          detail="Choose a pattern"
+          detail={[paceText(pattern), 'Choose a pattern'].filter(Boolean).join(' · ')}
           onPress={() => router.navigate('/patterns')}
           aside={
             <Button
@@ -67,6 +81,7 @@ export function HomeScreen() {
             />
           }
         />
+        <GuidanceRow pattern={pattern} />
       </RowGroup>
     </Screen>
   );

@@ -7,6 +7,7 @@ import { MinutesRing } from '@/components/progress/MinutesRing';
 import { WaitingForHistory } from '@/components/progress/WaitingForHistory';
 import { WeekDots } from '@/components/progress/WeekDots';
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { spokenWeek, weekDotsOf, wordsFor } from '@/lib/practice/words';
 import { useProgress } from '@/stores/progressStore';
@@ -14,11 +15,13 @@ import { streakText } from '@/utils/words';
 
 /** Below this height the streak goes beside the ring, which keeps the pattern in view. */
 const SHORT_SCREEN = 740;
+const TINY_SCREEN = 620;
 
 function ringSize(screenHeight: number, hasSessions: boolean): number {
-  if (screenHeight >= SHORT_SCREEN) return Math.round(Math.min(220, screenHeight * 0.5 - 230));
+  if (screenHeight >= SHORT_SCREEN) return Math.round(Math.min(220, screenHeight * 0.6 - 330));
+  if (screenHeight > TINY_SCREEN) return 120;
   // Before the first session it shares the card with the explanation.
-  return hasSessions || screenHeight > 620 ? 120 : 80;
+  return hasSessions ? 96 : 80;
 }
 
 export function TodayCard() {
@@ -61,7 +64,15 @@ export function TodayCard() {
       {hasSessions ? (
         <WeekDots dotSize={22} week={weekDotsOf(progress)} spoken={spokenWeek(progress)} />
       ) : (
-        <HowItWorks />
+        <Pressable
+          role="button"
+          testID="home-guide"
+          className="min-h-11 w-full flex-row items-center justify-center active:opacity-70"
+          onPress={() => router.navigate('/guide')}
+        >
+          <HowItWorks hasPicture={height > TINY_SCREEN} />
+          <Icon name="chevron-right" color="subtle" size={16} />
+        </Pressable>
       )}
     </Card>
   );

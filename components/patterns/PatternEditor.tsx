@@ -4,8 +4,9 @@ import { View } from 'react-native';
 
 import { SaveFooter } from '@/components/form/SaveFooter';
 import { useForm } from '@/components/form/useForm';
+import { MutedBanner } from '@/components/guidance/MutedBanner';
+import { TrackChoice } from '@/components/guidance/TrackChoice';
 import { Screen } from '@/components/shell/Screen';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Choice } from '@/components/ui/Choice';
 import { Field } from '@/components/ui/Field';
@@ -20,18 +21,18 @@ import { PHASE_LABELS } from '@/lib/breathing/phaseWords';
 import { OWN_PATTERN, withClassic } from '@/lib/practice/unlock';
 import { newPattern, patterns } from '@/stores/patternStore';
 import { askUser } from '@/stores/questionStore';
-import { changeSettings } from '@/stores/settingsStore';
+import { changeSettings, settings } from '@/stores/settingsStore';
+import { letMusicPlay, trackOf } from '@/stores/soundStore';
 import { LIMITS } from '@/types/limits';
 import { END_MODES, PHASES, type Pattern } from '@/types/records';
 import { capitalised } from '@/utils/words';
 
-import { MusicChoice } from './MusicChoice';
-
 const END_OPTIONS = END_MODES.map((value) => ({ value, label: capitalised(value) }));
 
 function startingPoint({ id, copyOf }: { id?: string; copyOf?: string }): Pattern {
-  const found = withClassic(patterns.all()).find((each) => each.id === (id ?? copyOf));
-  if (!found) return newPattern('');
+  const saved = withClassic(patterns.all()).find((each) => each.id === (id ?? copyOf));
+  if (!saved) return newPattern('');
+  const found = { ...saved, trackId: trackOf(saved, settings.get().musicOn) };
   return id ? found : newPattern(copyName(found.name), found);
 }
 
@@ -39,6 +40,9 @@ export function PatternEditor() {
   const params = useLocalSearchParams<{ id?: string; copyOf?: string }>();
   const [pattern] = useState(() => startingPoint(params));
   const isNew = pattern.id !== params.id;
+  const whenSaved = params.copyOf
+    ? 'Once it is saved, you can choose it under Patterns.'
+    : 'Once it is saved, Start runs it.';
   const form = useForm({ initial: patternFormOf(pattern), read: readPatternForm });
   const { values, errors, setter } = form;
   const { unlessLocked } = useLock();
@@ -52,7 +56,9 @@ export function PatternEditor() {
   const save = () =>
     form.submit((fields) => {
       void patterns.save({ ...pattern, ...fields });
-      if (isNew) void changeSettings({ defaultPatternId: pattern.id });
+      const hasChosenTrack = fields.trackId !== null && fields.trackId !== pattern.trackId;
+      if (hasChosenTrack) void letMusicPlay();
+      if (isNew && !params.copyOf) void changeSettings({ defaultPatternId: pattern.id });
       form.leave();
     });
 
@@ -72,7 +78,14 @@ export function PatternEditor() {
   return (
     <Screen
       title={isNew ? 'New pattern' : 'Edit pattern'}
-      footer={<SaveFooter form={form} onSave={() => unlessLocked({ pattern }, save)} />}
+      footer={
+        <>
+          <Text role="status" variant="label" className="text-center">
+            {previewText(values)}
+          </Text>
+          <SaveFooter form={form} onSave={() => unlessLocked({ pattern }, save)} />
+        </>
+      }
     >
       {pattern.isBuiltIn ? (
         <View>
@@ -81,7 +94,7 @@ export function PatternEditor() {
         </View>
       ) : (
         <>
-          <Field label="Name" {...field('name')} />
+          <Field label="Name" hint={isNew ? whenSaved : undefined} {...field('name')} />
           {[PHASES.slice(0, 2), PHASES.slice(2)].map((pair, row) => (
             <View key={row} className="flex-row flex-wrap gap-3">
               {pair.map((phase) => (
@@ -100,7 +113,7 @@ export function PatternEditor() {
       <Stepper
         label="Seconds per count"
         range={LIMITS.secondsPerCount}
-        step={0.1}
+        step={0.25}
         {...field('secondsPerCount')}
       />
       <Choice
@@ -114,8 +127,12 @@ export function PatternEditor() {
         range={LIMITS[values.endMode]}
         {...field('endValue')}
       />
-      <Banner text={previewText(values)} />
-      <MusicChoice value={values.trackId} onChange={setter('trackId')} />
+      <TrackChoice
+        hint="Tap a track to hear a little of it."
+        value={values.trackId}
+        onChange={setter('trackId')}
+      />
+      <MutedBanner />
       <RowGroup>
         <SwitchRow title="Haptics" on={values.haptics} onChange={setter('haptics')} />
       </RowGroup>

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useLock } from '@/components/unlock/useLock';
-import { countsText, paceAndLengthText } from '@/lib/breathing/patterns';
+import { patternText } from '@/lib/breathing/patterns';
 import { OWN_PATTERN, withClassic } from '@/lib/practice/unlock';
 import { useDefaultPattern, usePatterns } from '@/stores/patternStore';
 import { changeSettings } from '@/stores/settingsStore';
@@ -41,7 +41,7 @@ export function PatternsScreen() {
                 chosen={chosen}
                 icon={locked({ pattern }) ? 'lock' : chosen ? 'check-circle' : 'circle'}
                 title={name}
-                detail={`${countsText(pattern)} · ${paceAndLengthText(pattern)}`}
+                detail={patternText(pattern)}
                 onPress={() =>
                   unlessLocked({ pattern }, () => changeSettings({ defaultPatternId: id }))
                 }

@@ -4,7 +4,10 @@ import { Button } from '@/components/ui/Button';
 import { Message } from '@/components/ui/Message';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { Text } from '@/components/ui/Text';
 import { APP_NAME } from '@/utils/identity';
+
+const WELLNESS_ONLY = `${APP_NAME} is for general wellness only. It gives no medical advice, and it does not diagnose or treat any condition.`;
 
 interface Props {
   onAccept(): void;
@@ -18,12 +21,14 @@ export const SafetyNotice = ({ onAccept, stopped }: Props) => (
     variant="alone"
     footer={<Button size="large" label="I understand" testID="safety-accept" onPress={onAccept} />}
   >
-    <Message
-      icon="wind"
-      title={stopped ? 'Breathe normally, and rest' : 'Before you begin'}
-      text={`${APP_NAME} is for general wellness only. It gives no medical advice, and it does not diagnose or treat any condition.`}
-    />
-    <RowGroup>
+    {stopped ? (
+      <Text role="heading" aria-level={2} variant="heading" className="text-center">
+        Breathe normally, and rest
+      </Text>
+    ) : (
+      <Message icon="wind" title="Before you begin" text={WELLNESS_ONLY} />
+    )}
+    <RowGroup note={stopped && WELLNESS_ONLY}>
       <Row
         icon="pause-circle"
         title="Stop if you feel dizzy or unwell"

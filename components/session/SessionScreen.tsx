@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
@@ -35,34 +35,46 @@ export function SessionScreen() {
         testID="session"
         className="flex-1 bg-background px-2"
         style={{ paddingTop: insets.top + 12, paddingBottom: insets.bottom + 12 }}
-        onStartShouldSetResponderCapture={noteTouch}
       >
-        <View className="w-full max-w-page flex-row items-center self-center">
-          <Button
-            size="icon"
-            variant="quiet"
-            icon={showsSound ? 'x' : 'music'}
-            label="Music and cues"
-            aria-expanded={showsSound}
-            onPress={() => setShowsSound(!showsSound)}
-          />
-          <TimeReadout />
-          <Button
-            size="icon"
-            variant="quiet"
-            role="switch"
-            icon={isDim ? 'sun' : 'moon'}
-            label="Dim"
-            aria-checked={isDim}
-            onPress={() => changeSettings({ dimOn: !isDim })}
-          />
-          <Veil opacity={isResting ? 1 : 0} />
-        </View>
-        <View className="flex-1">
+        <View
+          className="flex-1"
+          onStartShouldSetResponderCapture={isResting ? undefined : noteTouch}
+        >
+          <View className="w-full max-w-page flex-row items-center self-center">
+            <Button
+              size="icon"
+              variant="quiet"
+              icon={showsSound ? 'x' : 'music'}
+              label="Music and cues"
+              aria-expanded={showsSound}
+              onPress={() => setShowsSound(!showsSound)}
+            />
+            <TimeReadout />
+            <Button
+              size="icon"
+              variant="quiet"
+              role="switch"
+              icon={isDim ? 'sun' : 'moon'}
+              label="Dim"
+              aria-checked={isDim}
+              onPress={() => changeSettings({ dimOn: !isDim })}
+            />
+            <Veil opacity={isResting ? 1 : 0} />
+          </View>
           {showsSound && <SoundPanel />}
-          <Stage isFaint={isResting} />
+          <Stage isFaint={isResting} hasNote={!showsSound} />
+          {/* It takes the whole touch that wakes the screen, which so presses nothing unseen. */}
+          {isResting && (
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              testID="session-wake"
+              className="absolute inset-0"
+              onPress={wake}
+            />
+          )}
         </View>
-        <View>
+        <View onStartShouldSetResponderCapture={noteTouch}>
           <Controls />
           <Veil opacity={isResting ? 0.75 : 0} />
         </View>

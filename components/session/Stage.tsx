@@ -1,51 +1,75 @@
 import { useState } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { runSession, useLiveSession } from '@/stores/liveSessionStore';
 
 import { BreathingSquare } from './BreathingSquare';
+import { PhaseNote } from './PhaseNote';
 import { PhaseReadout } from './PhaseReadout';
+import { LARGEST_SQUARE, lineOf, stageLayout, type StageLayout } from './stageLayout';
+import { textScale } from './textScale';
 import { Veil } from './Veil';
 
-const LARGEST_SQUARE = 440;
+const FAINT = 0.62;
+const SMALLEST_SQUARE = 44;
 
-const PausedSquare = ({ size }: { size: number }) => (
+/** It takes the place of the phase's words. */
+const PausedSquare = ({ layout: { areWordsInside, labelSize } }: { layout: StageLayout }) => (
   <Pressable
     role="button"
     aria-label="Paused. Tap to resume"
     onPress={runSession}
-    className="absolute items-center justify-center gap-1 active:opacity-70"
-    style={{ width: size * 0.8, height: size * 0.8 }}
+    className={twMerge(
+      'absolute inset-0 items-center active:opacity-70',
+      areWordsInside && 'justify-center',
+    )}
   >
-    <Icon name="play" color="link" size={28} />
-    <Text allowFontScaling={false} className="text-[26px] font-medium leading-[32px]">
+    {areWordsInside && <Icon name="play" color="link" size={28} />}
+    <Text allowFontScaling={false} className="font-medium" style={lineOf(labelSize)}>
       Paused
     </Text>
-    <Text allowFontScaling={false} className="text-[14px] leading-[18px] text-subtle">
-      Tap to resume
-    </Text>
+    {areWordsInside && (
+      <Text allowFontScaling={false} className="text-subtle" style={lineOf(labelSize / 2)}>
+        Tap to resume
+      </Text>
+    )}
   </Pressable>
 );
 
-/** The square and the words in it. It takes the room that is left, so Stop is always in view. */
-export function Stage({ isFaint }: { isFaint: boolean }) {
+/** The square and its words. It takes the room that is left, so Stop is always in view. */
+export function Stage({ isFaint, hasNote }: { isFaint: boolean; hasNote: boolean }) {
   const timeline = useLiveSession(({ live }) => live?.timeline);
   const isPaused = useLiveSession(({ live }) => live?.status === 'paused');
-  const { width } = useWindowDimensions();
-  const [freeHeight, setFreeHeight] = useState(Infinity);
-  const size = Math.floor(Math.min(width - 16, freeHeight, LARGEST_SQUARE));
+  const width = Math.min(useWindowDimensions().width - 16, LARGEST_SQUARE);
+  const [height, setHeight] = useState(width);
+  const layout = stageLayout(width, height, textScale());
 
   return (
     <View
       className="flex-1 items-center justify-center overflow-hidden"
-      onLayout={({ nativeEvent }) => setFreeHeight(nativeEvent.layout.height)}
+      style={{ minHeight: layout.wordsHeight + SMALLEST_SQUARE }}
     >
-      {timeline && <BreathingSquare timeline={timeline} size={size} />}
-      <PhaseReadout squareSize={size} isHidden={isPaused} />
-      <Veil opacity={isPaused || isFaint ? 0.62 : 0} />
-      {isPaused && <PausedSquare size={size} />}
+      <View
+        className="w-full flex-1 items-center justify-center"
+        style={{ maxHeight: width }}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      >
+        <View style={{ marginTop: layout.wordsHeight }}>
+          {timeline && <BreathingSquare timeline={timeline} size={layout.size} />}
+        </View>
+        <PhaseReadout layout={layout} isHidden={isPaused} />
+        <Veil opacity={isPaused || isFaint ? FAINT : 0} />
+        {isPaused && <PausedSquare layout={layout} />}
+      </View>
+      {hasNote && (
+        <View className="w-full">
+          <PhaseNote />
+          <Veil opacity={isFaint ? FAINT : 0} />
+        </View>
+      )}
     </View>
   );
 }

@@ -4,7 +4,8 @@ import { Text } from '@/components/ui/Text';
 import { useLiveSession, type LiveSession } from '@/stores/liveSessionStore';
 import { clockText } from '@/utils/words';
 
-const EVEN_DIGITS = { fontVariant: ['tabular-nums' as const] };
+/** They grow less than the phase does, and leave it the room. A browser takes that from a class. */
+const QUIET = { maxFontSizeMultiplier: 1.3, style: { fontVariant: ['tabular-nums' as const] } };
 
 function timeOf({ status, moment }: LiveSession) {
   const left = `${clockText(Math.ceil(moment.remainingMs / 1000))} left`;
@@ -19,10 +20,20 @@ export function TimeReadout() {
   const cycle = useLiveSession(({ live }) => (live ? cycleOf(live) : ''));
   return (
     <View className="flex-1">
-      <Text variant="strong" testID="session-time" className="text-center" style={EVEN_DIGITS}>
+      <Text
+        variant="strong"
+        testID="session-time"
+        className="text-center web:text-[min(1rem,21px)] web:leading-normal"
+        {...QUIET}
+      >
         {time}
       </Text>
-      <Text variant="subtle" testID="session-cycle" className="text-center" style={EVEN_DIGITS}>
+      <Text
+        variant="subtle"
+        testID="session-cycle"
+        className="text-center web:text-[min(0.875rem,18px)] web:leading-normal"
+        {...QUIET}
+      >
         {cycle}
       </Text>
     </View>

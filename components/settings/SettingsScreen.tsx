@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 
+import { GuidanceChoices } from '@/components/guidance/GuidanceChoices';
 import { Screen } from '@/components/shell/Screen';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useGoalMinutes, usePro } from '@/stores/settingsStore';
 
 import { Connections } from './Connections';
-import { SettingSwitch } from './SettingSwitch';
-import { CueChoice, VolumeChoice } from './SoundChoices';
 import { YourData } from './YourData';
 
 export function SettingsScreen() {
@@ -33,20 +32,7 @@ export function SettingsScreen() {
         <Row icon="help-circle" title="How it works" onPress={() => router.navigate('/guide')} />
         <Row icon="shield" title="Safety notice" onPress={() => router.navigate('/safety')} />
       </RowGroup>
-      <RowGroup title="During a session">
-        <SettingSwitch
-          name="hapticsOn"
-          title="Haptics"
-          detail="One tap to inhale, two to exhale."
-        />
-        <SettingSwitch
-          name="settleInOn"
-          title="Settle in"
-          detail="Three seconds before the first breath, not counted."
-        />
-        <CueChoice className="p-4" hint="A tone or a word for each phase, for eyes closed." />
-        <VolumeChoice className="p-4" hint="For the music and the tones." />
-      </RowGroup>
+      <GuidanceChoices title="During a session" />
       <Connections />
       <YourData />
     </Screen>

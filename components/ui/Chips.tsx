@@ -17,32 +17,34 @@ export interface Option<T> {
 
 export interface ChipsProps<T> extends Labelling {
   options: readonly Option<T>[];
-  /** Chips in each row. Without it they share one. */
-  perRow?: number;
+  /** Chips in each row. Without it they share one evenly, and with 'fit' by their labels' length. */
+  perRow?: number | 'fit';
 }
 
 export const chipClasses = (isChosen: boolean) =>
   twMerge(
     'min-h-11 grow flex-row items-center justify-center gap-1.5 rounded-lg border px-1 py-1 active:opacity-70',
-    isChosen ? 'border-primary bg-primary' : 'border-border bg-card',
+    isChosen ? 'border-2 border-link bg-tint px-[3px] py-[3px]' : 'border-border bg-card',
   );
 
 export const ChipFace = ({ option, isChosen }: { option: Option<unknown>; isChosen: boolean }) => (
   <>
-    {option.icon && <Icon name={option.icon} size={14} color={isChosen ? 'onPrimary' : 'subtle'} />}
-    <Text variant="label" className={twMerge('shrink text-center', isChosen && 'text-onPrimary')}>
+    {option.icon && <Icon name={option.icon} size={14} color={isChosen ? 'link' : 'subtle'} />}
+    <Text variant="label" className={twMerge('shrink text-center', isChosen && 'text-link')}>
       {option.label}
     </Text>
   </>
 );
 
 /** Cells of one width, so that rows are even. Only a label too large for its cell widens it. */
-export function ChipGrid({ perRow, children }: { perRow?: number; children: ReactNode[] }) {
-  const minWidth = `${Math.floor(10_000 / (perRow ?? children.length)) / 100}%` as const;
+export function ChipGrid({ perRow, children }: { perRow?: number | 'fit'; children: ReactNode[] }) {
+  const shareOf = (count: number) => `${Math.floor(10_000 / count) / 100}%` as const;
+  const cell =
+    perRow === 'fit' ? { flexGrow: 1 } : { minWidth: shareOf(perRow ?? children.length) };
   return (
     <View className="-m-[3px] flex-row flex-wrap">
       {children.map((chip, index) => (
-        <View key={index} className="max-w-full p-[3px]" style={{ minWidth }}>
+        <View key={index} className="max-w-full p-[3px]" style={cell}>
           {chip}
         </View>
       ))}

@@ -34,7 +34,7 @@ const readEndValue = (form: PatternForm) => readNumber(form.endValue, LIMITS[for
 /** As much as the form so far can tell, whether or not the pattern has a name yet. */
 export function previewText(form: PatternForm): string {
   const rhythm = readForm(rhythmFields(form)).value;
-  if (!rhythm) return 'The cycle length shows here once the counts and pace are valid.';
+  if (!rhythm) return 'No cycle yet: check the counts and pace.';
   const cycle = `${cycleMsOf(rhythm) / 1000} s cycle`;
   const endValue = readEndValue(form).value;
   if (endValue === undefined) return cycle;

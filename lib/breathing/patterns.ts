@@ -26,11 +26,13 @@ export const CLASSIC: Pattern = {
 /** "4-7-8-0" */
 export const countsText = (rhythm: Rhythm) => PHASES.map((phase) => rhythm[phase]).join('-');
 
-/** "4-4-4-4", or at another pace than a second "4-4-4-4 at 1.25 s a count". */
-export function rhythmText(rhythm: Rhythm): string {
-  const pace = rhythm.secondsPerCount === 1 ? '' : ` at ${rhythm.secondsPerCount} s a count`;
-  return countsText(rhythm) + pace;
-}
+/** "1.25 s a count", or null at the usual pace of a second. */
+export const paceText = ({ secondsPerCount }: Rhythm) =>
+  secondsPerCount === 1 ? null : `${secondsPerCount} s a count`;
+
+/** "4-4-4-4", or "4-4-4-4 at 1.25 s a count". */
+export const rhythmText = (rhythm: Rhythm) =>
+  [countsText(rhythm), paceText(rhythm)].filter(Boolean).join(' at ');
 
 /** The length as chosen: "5 min", or for cycles about the time they take. */
 export function patternLengthText(pattern: Pattern): string {
@@ -40,8 +42,9 @@ export function patternLengthText(pattern: Pattern): string {
   return lengthText(Math.round(totalMs / unitMs) * unitMs);
 }
 
-export function paceAndLengthText(pattern: Pattern): string {
+/** "4-4-4-4 · 5 min", with the length as it was entered. */
+export function patternText(pattern: Pattern): string {
   const length =
     pattern.endMode === 'cycles' ? counted(pattern.endValue, 'cycle') : patternLengthText(pattern);
-  return `${pattern.secondsPerCount} s per count · ${length}`;
+  return `${rhythmText(pattern)} · ${length}`;
 }

@@ -1,4 +1,5 @@
 import type { Phase } from '@/types/records';
+import { capitalised, listText } from '@/utils/words';
 
 import type { Moment, Timeline } from './timeline';
 
@@ -28,4 +29,12 @@ export function spokenCue(moment: Moment, timeline: Timeline): string {
   return moment.phase === 'inhale' && isLastCycle(moment, timeline)
     ? `${label}. Last cycle`
     : label;
+}
+
+/** "Inhale, hold, exhale and pause for 4 s each", or each phase with its own time. */
+export function phasesText({ spans }: Timeline): string {
+  const names = spans.map(({ phase }) => PHASE_LABELS[phase].toLowerCase());
+  const times = spans.map(({ durationMs }) => `${durationMs / 1000} s`);
+  if (new Set(times).size === 1) return capitalised(`${listText(names)} for ${times[0]} each`);
+  return capitalised(listText(names.map((name, index) => `${name} for ${times[index]}`)));
 }

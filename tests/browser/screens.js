@@ -105,13 +105,30 @@ export const SCREENS = {
   },
   'home-empty': at('/', {}, 'No sessions yet'),
   home: at('/', FULL, '5-day streak'),
+  'home-paced': at(
+    '/',
+    {
+      settings: { isMuted: true, settleInOn: true, dimOn: true },
+      patterns: [{ ...CLASSIC, secondsPerCount: 1.25 }],
+    },
+    'Muted',
+  ),
+  guidance: at('/guidance', { settings: { isMuted: true } }, 'Phase cues'),
   session: afterBreathing(38_200),
-  'session-first': afterBreathing(2500, null, {}),
+  'session-first': afterBreathing(6500, null, {}),
   'session-sound': afterBreathing(5000, 'Music and cues'),
+  'session-sound-paused': async (page) => {
+    await afterBreathing(5000, 'Pause', DIMMED)(page);
+    await button(page, 'Music and cues').click();
+  },
   'session-dim': afterBreathing(17_500, 'Pause', DIMMED),
   'summary-first': afterBreathing(304_000, null, { settings: { gameOn: true } }),
+  'summary-minute': afterBreathing(64_000, 'Stop', {}),
+  'summary-backup': afterBreathing(64_000, 'Stop', {
+    sessions: daysFrom(shiftDay(TODAY, -19), 19).map((day) => sessionOn(day, 304)),
+  }),
   'summary-dim': afterBreathing(140_000, 'Stop', DIMMED),
-  guide: at('/guide', {}, 'Follow the dot'),
+  guide: at('/guide', {}, 'follow the dot'),
   'session-paused': afterBreathing(17_500, 'Pause'),
   summary: afterBreathing(140_000, 'Stop'),
   'summary-short': afterBreathing(20_000, 'Stop'),

@@ -1,6 +1,5 @@
 import { CLASSIC } from '../../lib/breathing/patterns';
-import { sessionOn } from '../../scripts/history';
-import { button, expect, holdSquareAt, open, shown, startSession, test, TODAY } from './app';
+import { expect, holdSquareAt, open, shown, startSession, test } from './app';
 
 const PICTURE = 374;
 
@@ -107,48 +106,4 @@ test('with reduce-motion the square fades, keeps its outline, and nothing moves'
     expect(await opacityOf(glow)).toBeCloseTo(glowOpacity);
   }
   await expect(page.getByTestId('session-dot')).toHaveCount(0);
-});
-
-test('Dim is true black and remembered, rests, wakes at a touch, and Stop works at the first tap', async ({
-  page,
-}) => {
-  await open(page, {}, '/session');
-  await page.getByRole('switch', { name: 'Dim' }).click();
-  await page.goto('/session');
-  await expect(page.getByTestId('session')).toHaveCSS('background-color', 'rgb(0, 0, 0)');
-  const topVeil = page.getByTestId('session-veil').first();
-  await expect(topVeil).toHaveCSS('opacity', '1');
-  await page.mouse.click(30, 400);
-  await expect(topVeil).toHaveCSS('opacity', '0');
-  await expect(topVeil).toHaveCSS('opacity', '1');
-
-  await page.getByTestId('session-stop').click();
-  await expect(page.getByTestId('summary-duration')).toHaveCSS('color', 'rgb(165, 165, 173)');
-  await page.getByTestId('summary-save').click();
-  await expect(page.getByTestId('home-streak')).toHaveCSS('color', 'rgb(9, 9, 11)');
-});
-
-test.describe('at 320×568', () => {
-  test.use({ viewport: { width: 320, height: 568 } });
-
-  const histories = {
-    'before the first session': {},
-    'with a history': { sessions: [sessionOn(TODAY, 60)] },
-  };
-  for (const [when, tables] of Object.entries(histories)) {
-    test(`Home has nothing clipped ${when}`, async ({ page }) => {
-      await open(page, tables);
-      for (const control of [button(page, /Change the goal/), button(page, /Choose a pattern/)]) {
-        await expect(control).toBeInViewport({ ratio: 1 });
-      }
-    });
-  }
-
-  test('the rating is in view', async ({ page }) => {
-    await open(page, { patterns: [{ ...CLASSIC, endValue: 5 }] });
-    await startSession(page);
-    await page.clock.fastForward(304_000);
-    await page.clock.resume();
-    await expect(page.getByRole('radio', { name: '5 of 5' })).toBeInViewport({ ratio: 1 });
-  });
 });

@@ -1,14 +1,9 @@
 import { CLASSIC } from '@/lib/breathing/patterns';
-import { daysFrom, shiftDay } from '@/lib/practice/days';
-import { sessionOn } from '@/scripts/history';
 
 import {
-  act,
-  isOn,
   launch,
   openLink,
   pass,
-  running,
   screen,
   shows,
   startSession,
@@ -16,31 +11,22 @@ import {
   stored,
   tap,
   textOf,
-  TODAY,
   type,
 } from '../support/app';
 import { addWidget, widget } from '../support/homeScreen';
 import { heard, loadedSounds } from '../support/phone/audio';
-
-const streakUntilYesterday = (days) =>
-  daysFrom(shiftDay(TODAY, -days), days).map((day) => sessionOn(day, 300));
-
-async function breathe(seconds) {
-  await startSession();
-  await pass(seconds * 1000);
-  if (isOn('session-stop')) await tap('session-stop');
-}
+import { breathe, streakUntilYesterday } from '../support/practice';
 
 test('Home explains until the first recorded session, and Settings does after', async () => {
   store();
   await launch();
-  expect(shows(/^Follow the dot/)).toBe(true);
+  expect(shows(/^Box breathing: follow the dot/)).toBe(true);
   await breathe(40);
   await tap('summary-save');
-  expect(shows(/^Follow the dot/)).toBe(false);
+  expect(shows(/^Box breathing: follow the dot/)).toBe(false);
   await tap('Settings');
   await tap('How it works');
-  expect(shows(/^Follow the dot/)).toBe(true);
+  expect(shows(/^Box breathing: follow the dot/)).toBe(true);
 });
 
 test.each([
@@ -84,17 +70,17 @@ test('the steppers keep to their ranges, and the editor warns of a length that i
   store();
   await launch();
   await tap('Change pace and length');
-  await type('Seconds per count', '0,65');
+  await type('Seconds per count', '0,8');
   const pace = [];
-  for (const verb of ['Decrease', 'Decrease', 'Increase']) {
+  for (const verb of ['Decrease', 'Decrease', 'Decrease', 'Increase']) {
     await tap(`${verb} seconds per count`);
     pace.push(screen().getByLabelText('Seconds per count').props.value);
   }
-  expect(pace).toEqual(['0.55', '0.5', '0.6']);
+  expect(pace).toEqual(['0.75', '0.5', '0.5', '0.75']);
   await tap('Cycles');
   expect(shows(/too short/)).toBe(false);
-  await type('Number of cycles', '3');
-  expect(shows(/28.8 s. That is too short to be recorded/)).toBe(true);
+  await type('Number of cycles', '2');
+  expect(shows(/24 s. That is too short to be recorded/)).toBe(true);
 });
 
 test('a tapped track plays for a few seconds, and no longer than the editor is in front', async () => {
@@ -134,62 +120,31 @@ test('leaving the prompt drops the action, also if Pro is unlocked later', async
   expect(shows('Inhale counts')).toBe(false);
 });
 
-test('Summary says when the goal has just been met, and names a new badge, each once', async () => {
-  store({ settings: { gameOn: true }, sessions: streakUntilYesterday(6) });
+test('Home tells the chosen pattern’s pace and phases, and opens the guide', async () => {
+  const pattern = { ...CLASSIC, id: 'own', isBuiltIn: false, hold1: 7, exhale: 8, hold2: 0 };
+  const settings = { proUnlocked: true, defaultPatternId: 'own' };
+  store({ settings, patterns: [{ ...pattern, secondsPerCount: 1.3 }] });
   await launch();
-  await breathe(304);
-  for (const words of [
-    'Breathe normally',
-    'You met your goal',
-    '7-day streak',
-    'New badge: 7-day streak',
-  ]) {
-    expect({ words, isShown: shows(words) }).toEqual({ words, isShown: true });
-  }
-  await tap('summary-save');
-  await breathe(120);
-  expect(shows(/You met your goal|New badge/)).toBe(false);
-  expect(shows('No change · 7 of 5 min today')).toBe(true);
+  expect(shows(/^1.3 s a count/)).toBe(true);
+  await tap(/Inhale for 5.2 s, hold for 9.1 s and exhale for 10.4 s.$/);
+  expect(shows('Out slowly and softly')).toBe(true);
 });
 
-test('across midnight, Summary speaks of the session’s own day', async () => {
-  jest.setSystemTime(Date.parse('2027-03-15T22:57:00Z'));
-  store({ sessions: streakUntilYesterday(30) });
-  await launch();
-  await breathe(304);
-  expect(shows('31-day streak')).toBe(true);
-  expect(shows('Up from 30 · 5 of 5 min on Monday')).toBe(true);
-});
-
-test('one cycle is "1 Cycle", and a rating can be cleared', async () => {
-  store({ patterns: [{ ...CLASSIC, secondsPerCount: 2, endMode: 'cycles', endValue: 1 }] });
-  await launch();
-  await breathe(32);
-  expect(shows('Cycle')).toBe(true);
-  await tap('4 of 5');
-  await tap('Clear');
-  expect(stored('sessions')).toMatchObject([{ calmRating: null }]);
-});
-
-test('"Your last session was interrupted" does not stay over a later summary', async () => {
-  await running();
-  await pass(60_000);
-  await launch();
-  await pass(200);
-  expect(shows(/interrupted/)).toBe(true);
-  await breathe(40);
-  expect(shows(/interrupted/)).toBe(false);
-});
-
-test('the widget and a reminder are offered after the first recorded session, and never again', async () => {
+test('a length saved in the editor takes the place of a quick length tapped earlier', async () => {
   store();
+  await launch();
+  for (const name of ['home-length-10', 'Change pace and length', 'Cycles']) await tap(name);
+  await type('Number of cycles', '2');
+  await tap('Save');
+  await startSession();
+  expect(textOf('session-time')).toBe('0:32 left');
+});
+
+test('a duplicate says where it will be, and Start still runs the original', async () => {
+  store({ settings: { proUnlocked: true } });
   const app = await launch();
-  const offers = [];
-  for (const seconds of [10, 40, 40]) {
-    await breathe(seconds);
-    offers.push(shows('Set a daily reminder') && shows('Add the widget'));
-    await tap('summary-save');
-    await act(() => app.sessions.all().forEach(app.deleteSession));
-  }
-  expect(offers).toEqual([false, true, false]);
+  for (const name of ['Change pace and length', 'Duplicate']) await tap(name);
+  expect(shows(/choose it under Patterns/)).toBe(true);
+  await tap('Save');
+  expect([app.patterns.all().length, app.defaultPattern().name]).toEqual([1, 'Classic']);
 });

@@ -1,5 +1,6 @@
 // expo-av, from AVManager.java and SimpleExoPlayerData.java, and EXAV.m and EXAVPlayerData.m.
-import { isIos, listen, never } from './state';
+import { after, isIos, listen, never } from './state';
+import { nativeTimeout } from './timers';
 
 const TONE_MS = { 'chime.wav': 3500 };
 
@@ -72,7 +73,7 @@ function start(sound) {
   sound.isPlaying = true;
   if (sound.isLooping) return;
   clearTimeout(sound.timer);
-  sound.timer = setTimeout(finish, TONE_MS[sound.file] ?? 900, sound);
+  sound.timer = nativeTimeout(() => finish(sound), TONE_MS[sound.file] ?? 900);
 }
 
 function restartLoops() {
@@ -106,7 +107,7 @@ function setStatus(sound, changes) {
 async function createAsync(file, initial, onStatus) {
   if (phone.audio.broken === 'hangs') return never();
   if (phone.audio.broken) throw new Error('The sound could not be loaded.');
-  await new Promise((resolve) => setTimeout(resolve, phone.audio.loadMs));
+  await after(phone.audio.loadMs);
   const sound = { file, onStatus, isLoaded: true, shouldPlay: false, volume: 1, playedAt: [] };
   phone.audio.sounds.push(sound);
   setStatus(sound, initial);

@@ -1,0 +1,1 @@
+export { GuidanceScreen as default } from '@/components/guidance/GuidanceScreen';

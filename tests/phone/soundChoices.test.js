@@ -1,0 +1,132 @@
+import { CLASSIC } from '@/lib/breathing/patterns';
+import { storageWith } from '@/scripts/history';
+
+import {
+  act,
+  boot,
+  fire,
+  launch,
+  openLink,
+  pass,
+  screen,
+  shows,
+  startSession,
+  store,
+  stored,
+  tap,
+} from '../support/app';
+import { heard, loadedSounds } from '../support/phone/audio';
+
+const PRO = { proUnlocked: true };
+
+async function tapEach(...names) {
+  for (const name of names) await tap(name);
+  await pass(100);
+}
+
+const isChosen = (name) => screen().getByLabelText(name).props.accessibilityState.checked;
+
+test('a silent start is one tap, and after a restart unmuting gives the chosen volume', async () => {
+  store({ settings: { musicVolume: 0.25, cueSound: 'tones' } });
+  await launch();
+  await tap('home-mute');
+  expect(shows('Muted · starts at once')).toBe(true);
+  await startSession();
+  await pass(100);
+  expect(heard()).toEqual([]);
+  expect(stored('settings')).toMatchObject([{ updatedAt: '2026-01-01T00:00:00.000Z' }]);
+
+  await launch('boxbreath://session');
+  await tapEach('session-mute');
+  expect(loadedSounds().filter((each) => each.isPlaying)).toMatchObject([
+    { file: 'still-water.mp3', volume: 0.25 },
+  ]);
+});
+
+test('Home says how the session will guide, and each choice is heard as it is made', async () => {
+  store({ settings: PRO });
+  await launch();
+  await tapEach('home-length-1', 'Music · no cues · starts at once', 'Tones');
+  expect(heard()).toEqual(['inhale.wav']);
+  await tapEach('Voice');
+  await pass(2000);
+  expect(phone.speech.said).toEqual(['Inhale']);
+  await tapEach('Dusk', '75%');
+  expect(loadedSounds().filter((each) => each.isPlaying)).toMatchObject([
+    { file: 'dusk.mp3', volume: 0.75 },
+  ]);
+
+  await tapEach('Settle in', 'Dim', 'Back');
+  await pass(1000);
+  expect(loadedSounds()).toEqual([]);
+  expect(shows('Music · voice · 3 s to settle in · dim')).toBe(true);
+  expect(isChosen('1 min')).toBe(true);
+});
+
+test('a sample that a session interrupts never stops the session’s music', async () => {
+  store();
+  await launch();
+  await tapEach('home-guidance', 'Still water');
+  await openLink('boxbreath://session');
+  for (let second = 0; second < 10; second += 1) {
+    await pass(1000);
+    expect(heard()).toEqual(['still-water.mp3']);
+  }
+});
+
+test('after None in a session, a track saved in the editor is heard in the next', async () => {
+  store({ settings: PRO });
+  await launch();
+  await startSession();
+  await tap('Music and cues');
+  await fire(screen().getAllByLabelText('None').at(-1), 'press');
+  await tapEach('session-stop', 'summary-save');
+  expect(shows(/^No music/)).toBe(true);
+  await tapEach('home-mute', 'Change pace and length', 'Dusk', 'Save');
+  await startSession();
+  await pass(1000);
+  expect(heard()).toEqual(['dusk.mp3']);
+});
+
+test('while muted the panel shows the track, a cue starts no music, and a track unmutes', async () => {
+  store({ settings: { ...PRO, isMuted: true } });
+  await launch();
+  await tapEach('home-guidance', 'Voice', '25%');
+  await pass(2000);
+  expect([heard(), phone.speech.said]).toEqual([[], []]);
+
+  await openLink('boxbreath://session');
+  await tapEach('Music and cues', 'Tones');
+  await pass(4000);
+  expect([isChosen('Still water'), shows('Volume (muted)'), heard()]).toEqual([true, true, []]);
+  await tapEach('Dusk');
+  expect(heard()).toEqual(['dusk.mp3']);
+});
+
+test.each([
+  [1, { musicVolume: 0 }, []],
+  [1, { musicVolume: 0.25 }, ['still-water.mp3']],
+  [2, { musicVolume: 0, cueSound: 'tones' }, []],
+  [2, { musicOn: false, cueSound: 'tones' }, ['inhale.wav']],
+  [2, { musicOn: false }, []],
+])('format %i with %j sounds as it did: %j', async (format, settings, sounds) => {
+  phone.disk = new Map(Object.entries(storageWith({ settings }, format)));
+  const app = await boot();
+  app.openSession();
+  await act(app.runSession, 100);
+  expect(heard()).toEqual(sounds);
+  expect(app.useStorage.getState().hasSetAside).toBe(false);
+});
+
+test('with the music switched off in format 2, the editor shows None, and a chosen track plays', async () => {
+  const tables = { settings: { musicOn: false }, patterns: [CLASSIC] };
+  phone.disk = new Map(Object.entries(storageWith(tables, 2)));
+  await launch();
+  expect(shows(/^No music/)).toBe(true);
+  await tap('Change pace and length');
+  expect(isChosen('None')).toBe(true);
+  await tapEach('Still water', 'Save');
+  await startSession();
+  await pass(1000);
+  expect(heard()).toEqual(['still-water.mp3']);
+});
