@@ -1,12 +1,17 @@
 import { readFileSync } from 'node:fs';
 
+import { FORMAT_VERSION } from '@/lib/storage/format';
+import { settingsSchema } from '@/types/settings';
+
 import formatOne from '../fixtures/format-1.json';
 import formatTwo from '../fixtures/format-2.json';
+import formatThree from '../fixtures/format-3.json';
 import { launch, pass, store, tap, textOf } from '../support/app';
 
 // Each fixture is what a release wrote after the same two days of use. None is ever regenerated:
 // a later format adds fixtures of its own, and these go on having to open.
-const BACKUP_OF_FORMAT_TWO = readFileSync('tests/fixtures/backup-format-2.json', 'utf8');
+const backupOfFormat = (format) =>
+  readFileSync(`tests/fixtures/backup-format-${format}.json`, 'utf8');
 
 /** Opens a disk whose app was killed mid-session. */
 function openFixture(keys) {
@@ -78,17 +83,48 @@ test('format 2 opens whole', async () => {
   });
 });
 
-test('a backup of format 2 restores whole', async () => {
+test('format 3 opens whole', async () => {
+  const app = await openFixture(formatThree);
+  expectBothDays(app);
+  expect(app.journal.all()).toMatchObject([{ writtenAt: '2027-03-15T08:03:02.600Z' }]);
+  expect(app.badges.all()).toMatchObject([{ utcOffsetMin: 60 }]);
+  expect(app.settings.get()).toMatchObject({
+    cueSound: 'voice',
+    musicOn: true,
+    isMuted: true,
+    dimOn: true,
+    lastBackupAt: '2027-03-15T08:03:52.500Z',
+    wasHabitOffered: true,
+    wasBackupOffered: true,
+  });
+});
+
+test.each([
+  [2, { musicOn: false }, {}],
+  [3, { musicOn: true }, { writtenAt: '2027-03-15T08:03:02.600Z' }],
+])('a backup of format %i restores whole', async (format, preferences, entry) => {
   store({ settings: { proUnlocked: true } });
   jest.setSystemTime(new Date(2027, 2, 16, 20));
   const app = await launch('boxbreath://settings');
-  phone.pickedFile = BACKUP_OF_FORMAT_TWO;
+  phone.pickedFile = backupOfFormat(format);
   await tap('backup-import');
   await pass(300);
   await tap('backup-confirm');
   await pass(300);
   expectFirstDay(app);
-  expect(app.settings.get()).toMatchObject({ cueSound: 'voice', musicOn: false, dimOn: true });
+  expect(app.journal.all()).toMatchObject([entry]);
+  expect(app.settings.get()).toMatchObject({
+    cueSound: 'voice',
+    isMuted: false,
+    dimOn: true,
+    ...preferences,
+  });
+});
+
+test('the current format’s fixture has every setting, so none is added without a new format', () => {
+  const page = require(`../fixtures/format-${FORMAT_VERSION}.json`)['boxbreath:settings:0'];
+  const [record] = JSON.parse(page).records;
+  expect(Object.keys(record).sort()).toEqual(Object.keys(settingsSchema.entries).sort());
 });
 
 test('format 1 is opened without a write of its own, and no key is set aside', async () => {
