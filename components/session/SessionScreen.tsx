@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { useLiveSession } from '@/stores/liveSessionStore';
 import { changeSettings, useSetting } from '@/stores/settingsStore';
+import { guardAgainstRepeat } from '@/utils/doubleTap';
 
 import { Controls } from './Controls';
 import { Dimmable } from './Dimmable';
@@ -29,6 +30,11 @@ export function SessionScreen() {
     return false;
   }
 
+  function wakeByTap() {
+    guardAgainstRepeat();
+    wake();
+  }
+
   return (
     <Dimmable>
       <View
@@ -44,6 +50,7 @@ export function SessionScreen() {
             <Button
               size="icon"
               variant="quiet"
+              repeats
               icon={showsSound ? 'x' : 'music'}
               label="Music and cues"
               aria-expanded={showsSound}
@@ -63,14 +70,14 @@ export function SessionScreen() {
           </View>
           {showsSound && <SoundPanel />}
           <Stage isFaint={isResting} hasNote={!showsSound} />
-          {/* It takes the whole touch that wakes the screen, which so presses nothing unseen. */}
+          {/* It takes the whole touch that wakes the screen, so that nothing unseen is pressed. */}
           {isResting && (
             <Pressable
               aria-hidden
               tabIndex={-1}
               testID="session-wake"
               className="absolute inset-0"
-              onPress={wake}
+              onPress={wakeByTap}
             />
           )}
         </View>

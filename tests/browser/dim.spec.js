@@ -22,7 +22,7 @@ test('Dim is true black and remembered, rests, wakes at a touch, and Stop works 
 test.describe('on a touch screen', () => {
   test.use({ hasTouch: true });
 
-  for (const how of ['tap', 'click']) {
+  for (const how of ['tap', 'click', 'dblclick']) {
     test(`the ${how} that wakes Dim does not press the hidden sun, and the next one does`, async ({
       page,
     }) => {
@@ -33,7 +33,7 @@ test.describe('on a touch screen', () => {
       await sun[how]({ force: true });
       await expect(topVeil).toHaveCSS('opacity', '0');
       await expect(sun).toBeChecked();
-      await sun[how]();
+      await sun.click();
       await expect(sun).not.toBeChecked();
     });
   }

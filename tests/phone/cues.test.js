@@ -143,6 +143,12 @@ describe('when sounds take a second to load', () => {
     expect(phone.speech.said).toEqual(['Inhale']);
   });
 
+  test('a pause drops the word that waits for the voice', async () => {
+    const app = await running(VOICE);
+    await act(app.pauseSession, 5000);
+    expect(phone.speech.said).toEqual([]);
+  });
+
   test('after a moment on Home the voice is warm, and says it at once', async () => {
     store(VOICE);
     await launch();

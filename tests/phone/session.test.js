@@ -92,6 +92,15 @@ test('back from a call, the cycle begins again with its cues, and counts once', 
   expect(stored('sessions')).toMatchObject([{ durationSec: 50, cycles: 2, completed: false }]);
 });
 
+test('a session is complete at its last cycle, however much was breathed twice', async () => {
+  const app = await running({ patterns: [{ ...CLASSIC, endMode: 'cycles', endValue: 2 }] });
+  await pass(30_000);
+  await act(app.pauseSession, 60_000);
+  await act(app.runSession, 10_000);
+  await act(app.stopSession);
+  expect(stored('sessions')).toMatchObject([{ durationSec: 40, cycles: 1, completed: false }]);
+});
+
 test.each([
   ['Classic', {}, 8],
   ['a pattern that ends on its exhale', { hold2: 0 }, 6],

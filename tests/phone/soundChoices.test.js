@@ -130,3 +130,18 @@ test('with the music switched off in format 2, the editor shows None, and a chos
   await pass(1000);
   expect(heard()).toEqual(['still-water.mp3']);
 });
+
+test('in a session a chosen cue waits for its phase, since a sample would mislead', async () => {
+  store();
+  await launch('boxbreath://session');
+  await pass(5000);
+  await tapEach('Music and cues', 'Tones');
+  expect(heard()).toEqual(['still-water.mp3']);
+});
+
+test('saving a new pace leaves the sound muted', async () => {
+  store({ settings: { isMuted: true } });
+  await launch();
+  await tapEach('Change pace and length', 'Increase seconds per count', 'Save');
+  expect([shows(/^1.25 s a count/), shows(/^Muted/)]).toEqual([true, true]);
+});
