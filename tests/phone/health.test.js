@@ -58,6 +58,16 @@ test('a failed write is retried later, and a failed delete after a relaunch', as
   expect(phone.health.samples.size).toBe(0);
 });
 
+test('a delete that fails does not hold up a write', async () => {
+  const app = await withHealthOn();
+  await practise(app, 60);
+  const { samples } = phone.health;
+  samples.delete = busy;
+  await deleteLatest(app);
+  await practise(app, 90);
+  expect([...samples.values()]).toMatchObject([{ seconds: 60 }, { seconds: 90 }]);
+});
+
 test('a crash mid-write leaves one sample', async () => {
   const app = await withHealthOn();
   phone.health.after = () => 'die';

@@ -260,15 +260,24 @@ test('a reminder that waits for permission looks on, can be switched off, and th
 
 test('only the reminder that could not be scheduled is inactive, until a retry works', async () => {
   expectFailures(/Failed to schedule/);
-  phone.refusesToSchedule = ({ hour }) => hour === 7;
+  phone.beforeScheduling = ({ hour }) => {
+    if (hour === 7) throw new Error('Failed to schedule the notification.');
+  };
   await withReminders(MON_TO_SAT, { ...MON_TO_SAT, time: '21:00', weekdays: [0] });
   await openReminders();
   expect(screen().getAllByText(/^Inactive: scheduling failed/)).toHaveLength(1);
   expect(triggers()).toMatchObject([{ hour: 21 }]);
 
-  phone.refusesToSchedule = () => false;
+  phone.beforeScheduling = () => {};
   await pass(60_000);
   expect([shows(/^Inactive/), phone.pending.size]).toEqual([false, 7]);
+});
+
+test('a reminder is not called inactive while it is being scheduled', async () => {
+  phone.beforeScheduling = () => after(5000);
+  await withReminders(MON_TO_SAT);
+  await openReminders();
+  expect([shows(/^7:30/), shows(/^Inactive/), phone.pending.size]).toEqual([true, false, 0]);
 });
 
 test('a new reminder is inactive if the failure comes before its own turn', async () => {

@@ -109,6 +109,17 @@ test('a widget failure does not harm the save, and is retried', async () => {
   expect(shown()).toEqual(showing('2'));
 });
 
+test('it shows a session although the snapshot cannot be stored', async () => {
+  store();
+  const app = await boot();
+  expectFailures(/disk is full/);
+  phone.beforeWrite = (key) => {
+    if (key === 'boxbreath:widget') throw new Error('The disk is full.');
+  };
+  await practise(app, 120);
+  expect(shown()).toEqual(showing('2'));
+});
+
 test('the Widget page previews the same numbers, and pins on Android', async () => {
   store({ sessions: THREE_DAYS });
   await launch('boxbreath://widget');

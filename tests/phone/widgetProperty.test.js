@@ -138,19 +138,19 @@ test('whatever happens, the widget equals Home, and each Start gives one session
     minLength: 14,
     maxLength: 14,
   });
-  const habits = fc.record({ startsPlaced: fc.boolean(), isOdd: fc.boolean() });
-  const property = fc.asyncProperty(scripts, habits, async (script, { startsPlaced, isOdd }) => {
+  const setUps = fc.record({ startsPlaced: fc.boolean(), isTablet: fc.boolean() });
+  const property = fc.asyncProperty(scripts, setUps, async (script, { startsPlaced, isTablet }) => {
     await kill();
     global.phone = newPhone();
-    // Android's odd case is a tablet on its side, and iOS's a late clean-up by Voltra.
-    Object.assign(phone, { isTablet: isOdd, isLandscape: isOdd });
-    phone.widget.cleanUpLagMs = isOdd ? 50 : 0;
+    Object.assign(phone, { isTablet, isLandscape: isTablet });
+    phone.widget.cleanUpLagMs = 50;
     followed = [];
     resetTimers(START);
     setTimeZone((zone = ZONES[0]));
     store({ goal: [{ id: 'goal', updatedAt: new Date(START).toISOString(), dailyMinutes: 1 }] });
 
-    for (const step of ['practise', startsPlaced ? 'add' : 'kill', ...script]) {
+    const opening = startsPlaced ? ['practise', 'add'] : ['practise', 'kill', 'reopen', 'kill'];
+    for (const step of [...opening, ...script]) {
       await STEPS[step]();
       if (!isPlaced()) continue;
       // iOS keeps the midnights of the zone in which the app was last open.
@@ -161,5 +161,5 @@ test('whatever happens, the widget equals Home, and each Start gives one session
       expect(followed).not.toContain(widget().startLink);
     }
   });
-  await fc.assert(property, { numRuns: Number(process.env.RUNS ?? 6), endOnFailure: true });
+  await fc.assert(property, { numRuns: Number(process.env.RUNS ?? 12), endOnFailure: true });
 });

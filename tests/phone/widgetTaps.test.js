@@ -18,6 +18,7 @@ import {
 } from '../support/app';
 import { addWidget, widget } from '../support/homeScreen';
 import { noteLink } from '../support/phone/links';
+import { after } from '../support/phone/state';
 
 const PLAIN_LINK = 'boxbreath://session';
 const REMINDER = {
@@ -155,6 +156,23 @@ if (!IS_IOS) {
     await tap('session-stop');
     await openLink(widget().startLink);
     expect(isInSession()).toBe(true);
+  });
+
+  test('a link that follows a Start wins, although the Start waits for the disk', async () => {
+    const app = await boot();
+    phone.beforeRead = () => after(20);
+    await act(() => [widget().startLink, 'boxbreath://stats'].forEach(noteLink), 100);
+    expect(app.takePendingRoute()).toBe('/stats');
+  });
+
+  test('a token that Android keeps replaying is never forgotten', async () => {
+    const app = await boot();
+    const replayed = widget().startLink;
+    await app.claimLink(replayed);
+    for (let taps = 0; taps < 500; taps += 1) {
+      expect(await app.claimLink(`${PLAIN_LINK}?tap=${taps}`)).toBe(true);
+      expect(await app.claimLink(replayed)).toBe(false);
+    }
   });
 
   test('a Start from before "Delete all data" is not replayed', async () => {

@@ -35,7 +35,8 @@ export const newPhone = () => ({
   asked: [],
   pending: new Map(),
   delivered: [],
-  refusesToSchedule: () => false,
+  /** Given each request's trigger. It may throw, or return a promise. */
+  beforeScheduling: () => {},
   channels: new Map(),
   lastResponse: null,
   notificationHandler: null,

@@ -23,7 +23,7 @@ export function notifications() {
     async scheduleNotificationAsync({ identifier = 'generated', content, trigger }) {
       // The library's own validation, which refuses a weekday outside 1 to 7.
       const parsed = parseTrigger(trigger);
-      if (phone.refusesToSchedule(parsed)) throw new Error('Failed to schedule the notification.');
+      await phone.beforeScheduling(parsed);
       if (parsed?.type !== 'weekly') phone.delivered.push({ identifier, content });
       // iOS drops requests past 64 without a word.
       else if (!isIos() || phone.pending.size < 64 || phone.pending.has(identifier)) {
