@@ -2,9 +2,10 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { isLastCycle, PHASE_GUIDANCE } from '@/lib/breathing/phaseWords';
-import { useLiveSession, type LiveSession } from '@/stores/liveSessionStore';
+import type { LiveSession } from '@/stores/liveSessionStore';
 import { useSessions } from '@/stores/sessionStore';
 
+import { LiveText } from './LiveText';
 import { LARGEST_TEXT_SCALE } from './stageLayout';
 
 const GUIDED_SESSIONS = 3;
@@ -25,7 +26,6 @@ export function PhaseNote() {
   const isBeginner = useSessions(
     ({ status, records }) => status === 'whole' && records.length < GUIDED_SESSIONS,
   );
-  const note = useLiveSession(({ live }) => (live ? noteOf(live, isBeginner) : ''));
   const longestNote = isBeginner ? PHASE_GUIDANCE.hold1 : LAST_CYCLE;
   return (
     <View className="w-full">
@@ -35,7 +35,7 @@ export function PhaseNote() {
       </Text>
       <View className="absolute w-full">
         <Text testID="session-note" {...NOTE}>
-          {note}
+          <LiveText of={(live) => noteOf(live, isBeginner)} />
         </Text>
       </View>
     </View>

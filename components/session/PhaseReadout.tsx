@@ -3,9 +3,10 @@ import { twMerge } from 'tailwind-merge';
 
 import { Text } from '@/components/ui/Text';
 import { PHASE_LABELS } from '@/lib/breathing/phaseWords';
-import { useLiveSession, type LiveSession } from '@/stores/liveSessionStore';
+import type { LiveSession } from '@/stores/liveSessionStore';
 import { useIsVoiceOn } from '@/stores/soundStore';
 
+import { LiveText } from './LiveText';
 import { lineOf, type StageLayout } from './stageLayout';
 
 function labelOf({ status, settleMs, moment }: LiveSession) {
@@ -15,26 +16,10 @@ function labelOf({ status, settleMs, moment }: LiveSession) {
 
 function countOf({ status, settleMs, moment }: LiveSession) {
   if (status === 'waiting') return '';
-  return settleMs > 0 ? Math.ceil(settleMs / 1000) : moment.count;
-}
-
-/** Apart from the label, so that each second renders only this. */
-function Count({ fontSize }: { fontSize: number }) {
-  const count = useLiveSession(({ live }) => (live ? countOf(live) : ''));
-  return (
-    <Text
-      testID="session-count"
-      allowFontScaling={false}
-      className="font-light text-link"
-      style={[lineOf(fontSize), { fontVariant: ['tabular-nums'] }]}
-    >
-      {count}
-    </Text>
-  );
+  return String(settleMs > 0 ? Math.ceil(settleMs / 1000) : moment.count);
 }
 
 export function PhaseReadout({ layout, isHidden }: { layout: StageLayout; isHidden: boolean }) {
-  const label = useLiveSession(({ live }) => (live ? labelOf(live) : ''));
   // Phones announce the phase by a call. A browser needs a live region, unless the voice speaks.
   const isLiveRegion = !useIsVoiceOn() && Platform.OS === 'web';
 
@@ -54,9 +39,16 @@ export function PhaseReadout({ layout, isHidden }: { layout: StageLayout; isHidd
         className="font-medium tracking-wide"
         style={lineOf(layout.labelSize)}
       >
-        {label}
+        <LiveText of={labelOf} />
       </Text>
-      <Count fontSize={layout.countSize} />
+      <Text
+        testID="session-count"
+        allowFontScaling={false}
+        className="font-light text-link"
+        style={[lineOf(layout.countSize), { fontVariant: ['tabular-nums'] }]}
+      >
+        <LiveText of={countOf} />
+      </Text>
     </View>
   );
 }

@@ -1,8 +1,10 @@
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { useLiveSession, type LiveSession } from '@/stores/liveSessionStore';
+import type { LiveSession } from '@/stores/liveSessionStore';
 import { clockText } from '@/utils/words';
+
+import { LiveText } from './LiveText';
 
 /** They grow less than the phase does, and leave it the room. A browser takes that from a class. */
 const QUIET = { maxFontSizeMultiplier: 1.3, style: { fontVariant: ['tabular-nums' as const] } };
@@ -16,8 +18,6 @@ const cycleOf = ({ moment, timeline }: LiveSession) =>
   `Cycle ${moment.cycle} of ${timeline.cycles}`;
 
 export function TimeReadout() {
-  const time = useLiveSession(({ live }) => (live ? timeOf(live) : ''));
-  const cycle = useLiveSession(({ live }) => (live ? cycleOf(live) : ''));
   return (
     <View className="flex-1">
       <Text
@@ -26,7 +26,7 @@ export function TimeReadout() {
         className="text-center web:text-[min(1rem,21px)] web:leading-normal"
         {...QUIET}
       >
-        {time}
+        <LiveText of={timeOf} />
       </Text>
       <Text
         variant="subtle"
@@ -34,7 +34,7 @@ export function TimeReadout() {
         className="text-center web:text-[min(0.875rem,18px)] web:leading-normal"
         {...QUIET}
       >
-        {cycle}
+        <LiveText of={cycleOf} />
       </Text>
     </View>
   );

@@ -127,7 +127,8 @@ export async function launch(link = null, settleMs = 100, prepare = () => {}) {
 export const relaunchTask = (link = null) => launch(phone.taskLink, 100, () => noteLink(link));
 
 export const screen = () => ui.screen;
-export const textOf = (testID) => [ui.screen.getByTestId(testID).props.children].flat().join('');
+const textIn = (node) => (typeof node === 'string' ? node : node.children.map(textIn).join(''));
+export const textOf = (testID) => textIn(ui.screen.getByTestId(testID));
 export const shows = (text) => ui.screen.queryAllByText(text).length > 0;
 export const isOn = (testID) => ui.screen.queryByTestId(testID) !== null;
 
