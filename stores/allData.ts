@@ -18,7 +18,7 @@ export async function readRemaining() {
 
 function forgetEverything() {
   for (const collection of ALL_COLLECTIONS) collection.open([]);
-  useStorage.setState({ damageFound: false, hasSetAside: false });
+  useStorage.setState({ readFailed: false, damageFound: false, hasSetAside: false });
   useLaunchSnapshot.setState({ snapshot: null });
   useLiveSession.setState({ outcome: null });
   useHealth.setState({ problem: null });

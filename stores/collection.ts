@@ -70,7 +70,6 @@ export function createCollection<T extends Row>(recordFormat: TableFormat<T>) {
       table.close();
       table = new Table(disk, format, keys);
       publish(table.isWhole ? 'whole' : 'loading');
-      useStorage.setState({ readFailed: false });
     },
 
     async read() {

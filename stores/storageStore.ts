@@ -28,7 +28,10 @@ export const disk = new Disk({
 export const isBarred = () => ['newerFormat', 'takenOver'].includes(useStorage.getState().status);
 
 export function setStatus(status: StorageStatus) {
-  if (!isBarred()) useStorage.setState({ status });
+  if (isBarred()) return;
+  useStorage.setState({ status });
+  // That screen has its own message, and its retry starts afresh.
+  if (status === 'unreadable') useStorage.setState({ readFailed: false });
 }
 
 export const retrySaving = () => disk.retry();

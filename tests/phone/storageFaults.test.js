@@ -171,6 +171,7 @@ test.each(['*', 'boxbreath:settings:0'])(
       false,
       [],
     ]);
+    expect(shows('Retry')).toBe(false);
 
     phone.beforeRead = () => {};
     await tap('Try again');
