@@ -70,14 +70,14 @@ export const nothingNewText = (plan: Plan) =>
 export function questionText(plan: Plan): string {
   const { adds, replaces } = plan.phrases;
   const days = daysOfLostWords(plan);
-  return paragraph([
-    adds.length > 0 && `It adds ${listText(adds)}.`,
+  const replacing = paragraph([
     replaces.length > 0 && `It replaces ${listText(replaces)} with the backup’s version.`,
     days.length > 0 &&
       `The words written here for ${listText(days)} will be lost. To keep them, cancel and export the journal first.`,
-    leftOutText(plan),
-    replaces.length === 0 && 'Nothing here is removed.',
   ]);
+  const adding = paragraph([adds.length > 0 && `It adds ${listText(adds)}.`, leftOutText(plan)]);
+  if (!replacing) return `${adding} Nothing here is removed.`;
+  return `${replacing}\n\n${adding}`.trim();
 }
 
 export function resultText({ taken }: Plan): string {
