@@ -8,6 +8,7 @@ import { entryOn, sessionOn } from '@/scripts/history';
 import { act, boot, HOUR, pass, setOnline, START, store, stored, TODAY } from '../support/app';
 import { backupOf, bootAnotherPhone, restore } from '../support/backups';
 import { newPhone } from '../support/phone/newPhone';
+import { after } from '../support/phone/state';
 
 jest.mock('@/lib/services/sync', () => ({
   get syncBackend() {
@@ -217,6 +218,16 @@ test('with the switch off nothing is sent or taken, until it is turned on', asyn
   await act(() => app.changeSettings({ cloudSyncOn: true }));
   expect(textsHere()).toEqual(['Here', 'Elsewhere']);
   expect(await textsThere()).toEqual(['Elsewhere', 'Here']);
+});
+
+test('what is pulled after "Delete all data" is not taken', async () => {
+  store({ settings: { cloudSyncOn: true } });
+  const changes = [{ table: 'journal', row: entryOn(TODAY, 'Private') }];
+  const slowPull = () => after(5000).then(() => ({ changes, cursor: '1', isEverything: true }));
+  jest.spyOn(global.cloud, 'pull').mockImplementationOnce(slowPull);
+  const app = await boot();
+  await act(app.deleteAllData, 10_000);
+  expect([...phone.disk.keys()]).toEqual([]);
 });
 
 test('changes queue offline, device fields stay behind, and an emptied backend deletes nothing', async () => {

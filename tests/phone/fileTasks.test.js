@@ -1,3 +1,4 @@
+import { daysFrom } from '@/lib/practice/days';
 import { entryOn, yearsOfPractice } from '@/scripts/history';
 
 import {
@@ -134,9 +135,9 @@ describe('a file made to exhaust memory', () => {
 
   test('brackets, commas and quotes in the user’s own words are only words', async () => {
     const text = `"${'[{,'.repeat(1600)}\\`;
-    store({ journal: ['11', '12', '13'].map((day) => entryOn(`2027-03-${day}`, text)) });
+    store({ journal: daysFrom('2027-03-01', 10).map((day) => entryOn(day, text)) });
     const file = await backupOf(await boot());
     await restore(await bootAnotherPhone(), file);
-    expect(stored('journal')).toMatchObject([{ text }, { text }, { text }]);
+    expect(stored('journal')).toMatchObject(Array(10).fill({ text }));
   });
 });

@@ -43,6 +43,15 @@ describe('preferences', () => {
     expect(stored('settings')).toMatchObject([{ ...OLD, isMuted: true }]);
   });
 
+  test('an older backup does not make those chosen here older', async () => {
+    const older = await backupAfter({}, (app) => app.changeSettings({ gameOn: true }));
+    const newer = await backupAfter({}, (app) => app.changeSettings(OLD));
+    const app = await bootAnotherPhone();
+    await act(() => app.changeSettings({ musicVolume: 0.9 }));
+    for (const file of [older, newer]) await restore(app, file);
+    expect(stored('settings')).toMatchObject([{ ...OLD, musicVolume: 0.9 }]);
+  });
+
   test('a backup does not carry the speaker button', async () => {
     const file = await backupAfter({ settings: { ...OLD, isMuted: true } });
     await restore(await bootAnotherPhone(), file);
@@ -107,6 +116,28 @@ test.each([
   expect(textsIn('journal')).toEqual(['long, finished']);
 });
 
+test('a revived entry that is then edited is the version written last', async () => {
+  const first = await backupAfter({ journal: [ENTRY] });
+  const app = await boot();
+  await act(() => app.saveEntry({ ...ENTRY, text: 'Second' }));
+  const second = await backupOf(app);
+  await act(() => app.deleteEntry(ENTRY.id), 1000);
+  await restore(app, first);
+  await act(() => app.saveEntry({ ...app.journal.find(ENTRY.id), text: 'Third' }));
+  await restore(app, second);
+  expect(textsIn('journal')).toEqual(['Third']);
+});
+
+test('a later version that arrives while the question is open is not overwritten', async () => {
+  const file = await backupAfter({ journal: [ENTRY] });
+  const app = await bootAnotherPhone();
+  phone.pickedFile = file;
+  await act(app.restoreBackup, 1000);
+  await act(() => app.saveEntry({ ...ENTRY, text: 'Later' }));
+  await act(() => app.answerQuestion(true), 1000);
+  expect([noticeOf(app), textsIn('journal')]).toEqual(['The backup is restored.', ['Later']]);
+});
+
 describe('an entry that was changed on both phones', () => {
   const rewrite = (app) => app.saveEntry({ ...ENTRY, text: 'There' });
   const beginDraft = (app) => app.keepDraft({ ...ENTRY, text: 'Second thoughts' });
@@ -169,7 +200,10 @@ describe('an entry that was changed on both phones', () => {
 });
 
 test('the result says what needs Pro again, and what will start ringing', async () => {
-  const patterns = [{ ...CLASSIC, id: 'own', name: 'Own', isBuiltIn: false }];
+  const patterns = [
+    { ...CLASSIC, id: 'own', name: 'Own', isBuiltIn: false },
+    { ...CLASSIC, trackId: 'dusk' },
+  ];
   const file = await backupAfter({ settings: { proUnlocked: true }, patterns }, async (app) => {
     for (const reminder of [MORNING, OFFICE, { ...MORNING, time: '21:00' }]) {
       await app.saveReminder(reminder);
@@ -180,7 +214,7 @@ test('the result says what needs Pro again, and what will start ringing', async 
   let app = await bootAnotherPhone();
   await restore(app, file);
   expect(noticeOf(app)).toBe(
-    'The backup is restored. Unlock Pro again to use 1 pattern and 1 reminder. 1 reminder will start ringing, if this device allows it.',
+    'The backup is restored. Unlock Pro again to use 2 patterns and 1 reminder. 1 reminder will start ringing, if this device allows it.',
   );
   app = await bootAnotherPhone({ settings: { proUnlocked: true } });
   await restore(app, file);
