@@ -43,7 +43,7 @@ export type BackupFile = v.InferOutput<typeof Backup>;
 const [QUOTE, BACKSLASH, COMMA, BRACKET, BRACE] = Array.from('"\\,[{', (mark) =>
   mark.charCodeAt(0),
 );
-/** A true backup has over 12, even with no white space. */
+/** The densest record, a reminder for every weekday, has about 11. */
 const FEWEST_BYTES_PER_VALUE = 8;
 const VALUES_ALWAYS_ALLOWED = 10_000;
 
