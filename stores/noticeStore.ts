@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 /** For a notice that something other than the user may take away. */
-type Topic = 'draft' | 'interrupted';
+type Topic = 'interrupted';
 
 interface Notice {
   text: string | null;

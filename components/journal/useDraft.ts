@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 import { hasSameContent } from '@/lib/journal/drafts';
 import { useDevice } from '@/stores/deviceStore';
 import { discardDraft, drafts, journal, keepDraft } from '@/stores/journalStore';
-import { dismissNotice, showNotice } from '@/stores/noticeStore';
+import { showNotice } from '@/stores/noticeStore';
 import { LIMITS } from '@/types/limits';
 import type { JournalEntry } from '@/types/records';
 import { isBlank } from '@/utils/input';
@@ -22,7 +22,7 @@ async function tellKept({ text }: JournalEntry) {
   if (!(await drafts.whenStored())) return;
   const { max } = LIMITS.draftLength;
   const what = text.length > max ? `The first ${max} characters are` : 'What you wrote is';
-  showNotice(`${what} kept as a draft in the Journal.`, 'draft');
+  showNotice(`${what} kept as a draft in the Journal.`);
 }
 
 /**
@@ -43,7 +43,6 @@ export function useDraft(typed: JournalEntry | null) {
   }, [typed]);
 
   useEffect(() => {
-    dismissNotice('draft');
     // The timer would stand still in the background, where the app may be killed.
     const unsubscribe = useDevice.subscribe(({ inFront }) => {
       if (!inFront && latest.current) keep(latest.current);
