@@ -34,7 +34,7 @@ export function YourData() {
   return (
     <RowGroup
       title="Your data"
-      note="There is no account. Everything stays on this device, so a backup is how it reaches a new one. The file holds your journal and has no password."
+      note="There is no account. Your records stay on this device, so a backup is how they reach a new one. The file holds your journal and has no password."
     >
       <Row
         icon="upload"

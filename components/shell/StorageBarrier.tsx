@@ -15,7 +15,7 @@ const BARRIERS = {
   erasing: { title: 'Deleting your data…', text: undefined, action: undefined },
   eraseFailed: {
     title: 'Your data could not be deleted',
-    text: 'Some of it may still be on this device. Try again, or restart the device if this goes on.',
+    text: 'Some or all of it is still on this device. If storage is full, free a little space. Then try again.',
     action: { label: 'Try again', onPress: deleteAllData },
   },
   newerFormat: {

@@ -201,7 +201,7 @@ export async function startSession() {
 
 /** Breathes for `seconds` without the screens, then stops. */
 export async function practise(app, seconds) {
-  app.openSession();
+  await act(app.openSession);
   await act(app.runSession, seconds * 1000);
   await act(app.stopSession);
 }
