@@ -66,7 +66,7 @@ export function Stage({ isFaint, hasNote }: { isFaint: boolean; hasNote: boolean
       </View>
       {hasNote && (
         <View className="w-full">
-          <PhaseNote />
+          <PhaseNote layout={layout} />
           <Veil opacity={isFaint ? FAINT : 0} />
         </View>
       )}

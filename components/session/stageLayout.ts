@@ -4,7 +4,8 @@ export const LARGEST_SQUARE = 440;
 /** The phase's size at the usual text setting, in a square of any size. */
 const SMALLEST_LABEL = 24;
 /** Beyond this, "Settle in" and its count no longer fit across a small phone. */
-export const LARGEST_TEXT_SCALE = 2;
+const LARGEST_TEXT_SCALE = 2;
+const NOTE_SIZE = 18;
 /** How many times the phase's size a square must be, for the words to fit in it with empty lungs. */
 const ROOM_FOR_WORDS = 7;
 
@@ -18,18 +19,18 @@ export function lineOf(fontSize: number) {
 
 /** The words grow with the text setting. Where they outgrow the square, they stand above it. */
 export function stageLayout(width: number, height: number, textScale: number) {
-  const leastLabelSize = SMALLEST_LABEL * Math.min(textScale, LARGEST_TEXT_SCALE);
-  const size = Math.floor(Math.min(width, height));
-  if (size >= ROOM_FOR_WORDS * leastLabelSize) {
-    const labelSize = Math.max(leastLabelSize, size * 0.085);
-    return { areWordsInside: true, size, labelSize, countSize: size * 0.16, wordsHeight: 0 };
-  }
-  const wordsHeight = lineOf(leastLabelSize).lineHeight;
+  const scale = Math.min(textScale, LARGEST_TEXT_SCALE);
+  const leastLabelSize = SMALLEST_LABEL * scale;
+  const areWordsInside = Math.min(width, height) >= ROOM_FOR_WORDS * leastLabelSize;
+  const wordsHeight = areWordsInside ? 0 : lineOf(leastLabelSize).lineHeight;
+  const size = Math.floor(Math.max(0, Math.min(width, height - wordsHeight)));
   return {
-    areWordsInside: false,
-    size: Math.floor(Math.max(0, Math.min(width, height - wordsHeight))),
-    labelSize: leastLabelSize,
-    countSize: leastLabelSize,
+    width,
+    size,
+    areWordsInside,
     wordsHeight,
+    labelSize: Math.max(leastLabelSize, size * 0.085),
+    countSize: areWordsInside ? size * 0.16 : leastLabelSize,
+    noteSize: NOTE_SIZE * scale,
   };
 }

@@ -62,7 +62,8 @@ test('a pattern can be duplicated, edited and deleted without changing past sess
   await button(page, 'Edit Own').click();
   await button(page, 'Delete pattern').click();
   await button(page, 'Delete').click();
-  await expect(radio(page, /^Own copy/)).toBeChecked();
+  await expect(radio(page, /^Classic/)).toBeChecked();
+  await expect(radio(page, /^Own copy/)).not.toBeChecked();
   await button(page, 'Edit Classic').click();
   await field(page, 'Number of minutes').fill('9');
   await button(page, 'Back').click();
