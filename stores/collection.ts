@@ -73,6 +73,8 @@ export function createCollection<T extends Row>(recordFormat: TableFormat<T>) {
     },
 
     async read() {
+      // With nothing left to read, publishing would only make the screens render again.
+      if (store.getState().status === 'whole') return;
       await table.read();
       publish(table.isWhole ? 'whole' : 'partial');
       if (!table.isWhole) useStorage.setState({ readFailed: true });
