@@ -24,7 +24,9 @@ function useIsInFront() {
 
 /** What the user must know about their data, on whichever screen they are. */
 export function Notices() {
-  const { saveFailed, readFailed, damageFound } = useStorage();
+  const saveFailed = useStorage((state) => state.saveFailed);
+  const readFailed = useStorage((state) => state.readFailed);
+  const damageFound = useStorage((state) => state.damageFound);
   const notice = useNotice();
   const isInFront = useIsInFront();
   const { text } = notice;

@@ -3,7 +3,7 @@ import { momentAt, nextChangeMs, type Moment, type Timeline } from './timeline';
 /** A cue later than this would mislead, so it is dropped. Half of the shortest phase. */
 export const CUE_GRACE_MS = 250;
 const LONGEST_PAUSE_MS = 30 * 60_000;
-/** Nobody holds a breath for longer, so after such a pause its cycle begins again. */
+/** After a longer pause the breath is lost, so its cycle begins again. */
 const LONGEST_SHORT_PAUSE_MS = 30_000;
 export const SETTLE_IN_MS = 3000;
 
