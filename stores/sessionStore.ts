@@ -11,6 +11,12 @@ import { settings } from './settingsStore';
 export const sessions = createCollection(TABLES.sessions);
 export const useSessions = hookFor(sessions);
 
+/** It looks from the end, since the screens mostly show recent ones. */
+export const useSession = (sessionId: string | null) =>
+  useSessions(({ records }) =>
+    sessionId === null ? undefined : records.findLast(({ id }) => id === sessionId),
+  );
+
 /** Sessions under way, as they would be recorded if the app died now. */
 export const checkpoints = createCollection(TABLES.checkpoints);
 

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { afterSessionText, moodAndStressText } from '@/lib/journal/exportText';
 import { whenText } from '@/lib/practice/dates';
 import { useRegion } from '@/stores/deviceStore';
-import { useSessions } from '@/stores/sessionStore';
+import { useSession } from '@/stores/sessionStore';
 import type { JournalEntry } from '@/types/records';
 
 /** More than three lines can show. Laying out the whole of a long entry would slow the list. */
@@ -17,7 +17,7 @@ export const EntryCard = memo(function EntryCard(props: { entry: JournalEntry; i
   const { entry, isDraft } = props;
   useRegion();
   const when = isDraft ? 'Draft, not saved yet' : whenText(entry.createdAt, entry.utcOffsetMin);
-  const session = useSessions(({ records }) => records.find(({ id }) => id === entry.sessionId));
+  const session = useSession(entry.sessionId);
   return (
     <Pressable
       role="button"

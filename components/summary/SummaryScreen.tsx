@@ -15,7 +15,7 @@ import { Text } from '@/components/ui/Text';
 import { CLOSING_WORDS } from '@/lib/breathing/phaseWords';
 import { isLongEnough, SHORTEST_RECORDED_SEC } from '@/lib/practice/record';
 import { useLiveSession, type Outcome } from '@/stores/liveSessionStore';
-import { rateSession, useSessions } from '@/stores/sessionStore';
+import { rateSession, useSession } from '@/stores/sessionStore';
 import type { Session } from '@/types/records';
 import { clockText } from '@/utils/words';
 
@@ -32,7 +32,7 @@ const Figures = ({ session: { durationSec, cycles } }: { session: Session }) => 
 
 function Recorded({ outcome }: { outcome: Outcome }) {
   const { session } = outcome;
-  const recorded = useSessions(({ records }) => records.findLast(({ id }) => id === session.id));
+  const recorded = useSession(session.id);
   return (
     <>
       <Text role="heading" aria-level={2} variant="title" className="text-center">
