@@ -60,6 +60,7 @@ export function SessionScreen() {
             <Button
               size="icon"
               variant="quiet"
+              repeats
               role="switch"
               icon={isDim ? 'sun' : 'moon'}
               label="Dim"

@@ -62,7 +62,7 @@ export function Button(props: ButtonProps) {
     variant = 'primary',
     size = 'regular',
     busy,
-    repeats = props.role === 'switch',
+    repeats,
     onPress,
     className,
     ...rest
