@@ -11,12 +11,13 @@ const NO_TAIL = 0.001;
 
 /** How each moving part of the square looks, as a function of the session's position. */
 export function squareMotions(timeline: Timeline, size: number) {
+  const cyclePositionsMs = keyPositionsMs(timeline);
   const eachCycle = (lookOf: (pose: Pose) => Look): Motion => ({
     lookAt: (positionMs) => {
       'worklet';
       return lookOf(poseAt(timeline, positionMs));
     },
-    keyPositionsMs: keyPositionsMs(timeline),
+    keyPositionsMs: cyclePositionsMs,
     durationMs: timeline.cycleMs,
     repeats: true,
   });
